@@ -1,0 +1,3 @@
+@import 'tailwindcss';
+@import 'uniwind';
+@import '@dueday/tokens/theme.css';

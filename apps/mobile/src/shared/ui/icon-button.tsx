@@ -1,0 +1,23 @@
+import type { ColorToken } from '@dueday/tokens'
+import type { PressableProps } from 'react-native'
+import { cn } from '@/shared/lib/cn'
+import { Icon, type IconName } from './icon'
+import { Pressable } from './pressable'
+
+type Props = Omit<PressableProps, 'children'> & {
+  icon: IconName
+  label: string
+  color?: ColorToken
+}
+
+export function IconButton({ icon, label, color, className, ...props }: Props) {
+  return (
+    <Pressable
+      aria-label={label}
+      className={cn('h-11 w-11 items-center justify-center rounded-full', className)}
+      {...props}
+    >
+      <Icon name={icon} size={24} color={color} />
+    </Pressable>
+  )
+}

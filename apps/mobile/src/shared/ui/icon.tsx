@@ -1,0 +1,29 @@
+import type { ColorToken } from '@dueday/tokens'
+import Ionicons from '@expo/vector-icons/Ionicons'
+import { View } from 'react-native'
+import { useColors } from '@/shared/lib/use-colors'
+
+export type IconName = keyof typeof Ionicons.glyphMap
+
+type Props = { name: IconName; size?: number; color?: ColorToken }
+
+/** Decoration only: the control around it carries the label. */
+export function Icon({ name, size = 22, color = 'ink' }: Props) {
+  // The fixed box keeps the layout still while the font loads.
+  const box = { width: size, height: size, lineHeight: size }
+  return <Ionicons aria-hidden name={name} size={size} color={useColors()[color]} style={box} />
+}
+
+/** A coloured circle with an icon, as a row begins with. Without a colour it is tinted. */
+export function IconCircle({ name, size = 40, color }: Props) {
+  const backgroundColor = useColors()[color ?? 'tint']
+  const isThemed = color && !color.startsWith('category-')
+  return (
+    <View
+      className="items-center justify-center rounded-full"
+      style={{ width: size, height: size, backgroundColor }}
+    >
+      <Icon name={name} size={size / 2} color={isThemed ? 'card' : color ? 'white' : 'on-tint'} />
+    </View>
+  )
+}

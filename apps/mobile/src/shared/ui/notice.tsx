@@ -1,0 +1,42 @@
+import type { ReactNode } from 'react'
+import { View } from 'react-native'
+import { cn } from '@/shared/lib/cn'
+import { Icon, type IconName } from './icon'
+import { Text } from './text'
+import { TONES, type Tone } from './tones'
+
+type Props = {
+  message: string
+  title?: string
+  tone?: Tone
+  icon?: IconName
+  /** Buttons, drawn under the message. */
+  children?: ReactNode
+  testID?: string
+}
+
+/** A tinted box for something the user should know or act on. */
+export function Notice({ message, title, tone = 'primary', icon, children, testID }: Props) {
+  const { ground, text, color } = TONES[tone]
+  const isTrouble = tone === 'danger' || tone === 'warning'
+  return (
+    <View
+      testID={testID}
+      role={tone === 'danger' ? 'alert' : undefined}
+      className={cn('gap-3 rounded-2xl p-4', ground)}
+    >
+      <View className="flex-row gap-3">
+        <Icon name={icon ?? (isTrouble ? 'alert-circle' : 'information-circle')} color={color} />
+        <View className="flex-1 gap-0.5">
+          {title ? (
+            <Text variant="strong" className={text}>
+              {title}
+            </Text>
+          ) : null}
+          <Text className="text-sm">{message}</Text>
+        </View>
+      </View>
+      {children}
+    </View>
+  )
+}

@@ -1,0 +1,19 @@
+import type { ReactNode } from 'react'
+import { View } from 'react-native'
+import { Text } from './text'
+
+type Props = { title: string; action?: ReactNode; children: ReactNode; testID?: string }
+
+export function Section({ title, action, children, testID }: Props) {
+  return (
+    <View testID={testID} className="gap-3">
+      <View className="flex-row items-center justify-between gap-3">
+        <Text variant="heading" role="heading" aria-level={2} className="shrink">
+          {title}
+        </Text>
+        {action ? <View className="-my-2">{action}</View> : null}
+      </View>
+      {children}
+    </View>
+  )
+}

@@ -1,0 +1,58 @@
+import type { ReactNode } from 'react'
+import { useTranslation } from 'react-i18next'
+import { Modal, ScrollView, View } from 'react-native'
+import { IconButton } from './icon-button'
+import { SheetPanel } from './sheet-panel'
+import { Text } from './text'
+import { ToastHost } from './toast-host'
+
+export type SheetProps = {
+  open: boolean
+  onClose: () => void
+  title: string
+  /** False where the content scrolls by itself. */
+  scroll?: boolean
+  children: ReactNode
+  testID?: string
+}
+
+/** Its content exists only while it is open. Android's back button and Escape close it. */
+export function Sheet(props: SheetProps) {
+  return props.open ? <OpenSheet {...props} /> : null
+}
+
+function OpenSheet({ onClose, title, scroll = true, children, testID }: SheetProps) {
+  const { t } = useTranslation('common')
+  return (
+    <Modal
+      transparent
+      statusBarTranslucent
+      navigationBarTranslucent
+      aria-label={title}
+      onRequestClose={onClose}
+    >
+      <SheetPanel onClose={onClose}>
+        <View testID={testID} className="shrink" onAccessibilityEscape={onClose}>
+          <View className="flex-row items-center gap-2 pb-2 pl-5 pr-3">
+            <Text variant="heading" role="heading" aria-level={2} className="flex-1">
+              {title}
+            </Text>
+            <IconButton testID="sheet-close" icon="close" color="muted" label={t('close')} onPress={onClose} />
+          </View>
+          {scroll ? (
+            <ScrollView
+              className="shrink grow-0"
+              contentContainerClassName="gap-4 px-5 pb-5"
+              keyboardShouldPersistTaps="handled"
+            >
+              {children}
+            </ScrollView>
+          ) : (
+            <View className="shrink gap-2 px-5 pb-3">{children}</View>
+          )}
+        </View>
+      </SheetPanel>
+      <ToastHost />
+    </Modal>
+  )
+}

@@ -1,0 +1,18 @@
+import type { ColorToken } from '@dueday/tokens'
+import { useTranslation } from 'react-i18next'
+import { ActivityIndicator, View } from 'react-native'
+import { useColors } from '@/shared/lib/use-colors'
+
+export function Spinner({ color = 'primary' }: { color?: ColorToken }) {
+  const { t } = useTranslation('common')
+  return <ActivityIndicator aria-label={t('loading')} color={useColors()[color]} />
+}
+
+/** A spinner that holds the place of a screen's or a section's content. */
+export function Loading() {
+  return (
+    <View testID="loading" className="grow items-center justify-center py-12">
+      <Spinner />
+    </View>
+  )
+}

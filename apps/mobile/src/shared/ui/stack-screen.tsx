@@ -1,0 +1,50 @@
+import type { Href } from 'expo-router'
+import type { ReactNode } from 'react'
+import { useTranslation } from 'react-i18next'
+import { View } from 'react-native'
+import { useSafeAreaInsets } from 'react-native-safe-area-context'
+import { goBack } from '@/shared/lib/go-back'
+import { FormScroll } from './form-scroll'
+import { IconButton } from './icon-button'
+import type { ScreenProps } from './tab-screen'
+import { Text } from './text'
+import { usePullToRefresh } from './use-pull-to-refresh'
+
+type Props = ScreenProps & {
+  /** The main action. It stays in view, above the keyboard too. */
+  footer?: ReactNode
+  /** Where Back leads when the screen was opened from a link. */
+  backTo?: Href
+}
+
+export function StackScreen(props: Props) {
+  const { title, actions, footer, backTo, onRefresh, scroll = true, children, testID } = props
+  const { t } = useTranslation('common')
+  const { top, bottom } = useSafeAreaInsets()
+  const refreshControl = usePullToRefresh(onRefresh)
+  const footerBar = footer ? (
+    <View className="gap-2 border-t border-subtle bg-page px-4 py-3">{footer}</View>
+  ) : null
+
+  return (
+    <View testID={testID} className="flex-1 bg-page" style={{ paddingTop: top, paddingBottom: bottom }}>
+      <View className="min-h-15 flex-row items-center gap-1 px-2">
+        <IconButton testID="back" icon="chevron-back" label={t('back')} onPress={() => goBack(backTo)} />
+        <Text variant="heading" role="heading" numberOfLines={1} className="flex-1">
+          {title}
+        </Text>
+        {actions}
+      </View>
+      {scroll ? (
+        <FormScroll footer={footerBar} refreshControl={refreshControl}>
+          <View className="grow gap-6 px-4 pb-6 pt-2">{children}</View>
+        </FormScroll>
+      ) : (
+        <>
+          <View className="min-h-0 flex-1">{children}</View>
+          {footerBar}
+        </>
+      )}
+    </View>
+  )
+}

@@ -1,0 +1,28 @@
+import { Text as NativeText, type TextProps } from 'react-native'
+import { cn } from '@/shared/lib/cn'
+
+const VARIANTS = {
+  figure: 'text-[2.5rem] leading-[3rem] font-bold',
+  title: 'text-[2rem] leading-[2.5rem] font-bold',
+  heading: 'text-xl font-semibold',
+  strong: 'text-base font-semibold',
+  body: 'text-base',
+  label: 'text-sm font-medium',
+  muted: 'text-sm text-muted',
+  caption: 'text-xs text-muted',
+}
+
+// Text that is large already need not double with the system's text size.
+const MAX_SCALE: Partial<Record<keyof typeof VARIANTS, number>> = { figure: 1.2, title: 1.3 }
+
+type Props = TextProps & { variant?: keyof typeof VARIANTS }
+
+export function Text({ variant = 'body', className, ...props }: Props) {
+  return (
+    <NativeText
+      maxFontSizeMultiplier={MAX_SCALE[variant] ?? 2}
+      className={cn('font-sans text-ink', VARIANTS[variant], className)}
+      {...props}
+    />
+  )
+}

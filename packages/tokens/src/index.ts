@@ -1,0 +1,1 @@
+export { palettes, type ColorToken, type Palette } from './palettes'
