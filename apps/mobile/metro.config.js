@@ -8,4 +8,11 @@ config.transformer.getTransformOptions = async () => ({
   transform: { experimentalImportSupport: true, inlineRequires: true },
 })
 
+// Every checkout on a machine shares Metro's cache. Its keys cover a file's path and text, but
+// neither the compiler's version nor the settings that are written into the code.
+config.cacheVersion = JSON.stringify([
+  require('expo/package.json').version,
+  Object.entries(process.env).filter(([name]) => name.startsWith('EXPO_PUBLIC_')),
+])
+
 module.exports = withUniwindConfig(config, { cssEntryFile: './global.css' })

@@ -1,0 +1,40 @@
+import { router } from 'expo-router'
+import { useTranslation } from 'react-i18next'
+import { View } from 'react-native'
+import { useSafeAreaInsets } from 'react-native-safe-area-context'
+import { Icon } from '@/shared/ui/icon'
+import { Pressable } from '@/shared/ui/pressable'
+import { TABS_BY_MODE, type Mode, type Tab } from '../model/tabs'
+import { TabButton } from './tab-button'
+
+const MARGIN = 14
+
+type Props = { mode: Mode; activeRoute: string | undefined; onSelect: (route: string) => void }
+
+export function TabBar({ mode, activeRoute, onSelect }: Props) {
+  const { t } = useTranslation('common')
+  const bottom = Math.max(useSafeAreaInsets().bottom, MARGIN)
+  const { tabs, add } = TABS_BY_MODE[mode]
+  const button = (tab: Tab) => (
+    <TabButton key={tab.route} tab={tab} active={tab.route === activeRoute} onPress={() => onSelect(tab.route)} />
+  )
+
+  return (
+    <View
+      role="navigation"
+      className="absolute inset-x-1.5 flex-row items-center rounded-sheet bg-card p-1.5 shadow-raised min-[360px]:inset-x-3.5"
+      style={{ bottom }}
+    >
+      {tabs.slice(0, 2).map(button)}
+      <Pressable
+        testID="tab-add"
+        aria-label={t(`tabs.${add.label}`)}
+        onPress={() => router.push(add.href)}
+        className="-mt-7 h-[56px] w-[56px] items-center justify-center rounded-full bg-primary shadow-raised min-[360px]:mx-1"
+      >
+        <Icon name="add" size={30} color="on-primary" />
+      </Pressable>
+      {tabs.slice(2).map(button)}
+    </View>
+  )
+}

@@ -1,0 +1,28 @@
+import { AxeBuilder } from '@axe-core/playwright'
+import { expect, type Page } from '@playwright/test'
+import type { Account } from './standin'
+
+type Credentials = Pick<Account, 'email' | 'password'>
+
+/** Fills in the sign-in screen that is showing, and waits until it has gone. */
+export async function signIn(page: Page, { email, password }: Credentials) {
+  await page.getByTestId('email').fill(email)
+  await page.getByTestId('password').fill(password)
+  await page.getByTestId('submit').click()
+  await expect(page.getByTestId('sign-in-screen')).toHaveCount(0)
+}
+
+/** Opens a route of the app, such as `/expenses`, in a browser that is not yet signed in. */
+export async function openApp(page: Page, account: Credentials, route = '/') {
+  await page.goto(`/app${route}`)
+  await signIn(page, account)
+}
+
+/** Fails on anything that axe rates serious or critical. */
+export async function expectAccessible(page: Page) {
+  const { violations } = await new AxeBuilder({ page }).analyze()
+  const findings = violations
+    .filter(({ impact }) => impact === 'serious' || impact === 'critical')
+    .flatMap(({ id, nodes }) => nodes.map((node) => `${id}: ${node.html.slice(0, 300)}`))
+  expect.soft(findings, `accessibility of ${page.url()}`).toEqual([])
+}
