@@ -1,0 +1,41 @@
+import type { CalendarDate, CalendarMonth } from './calendar'
+
+const STYLES = {
+  short: { day: 'numeric', month: 'short' },
+  medium: { day: 'numeric', month: 'short', year: 'numeric' },
+  weekday: { weekday: 'short', day: 'numeric', month: 'short' },
+  month: { month: 'long' },
+  monthShort: { month: 'short' },
+  monthYear: { month: 'long', year: 'numeric' },
+  time: { hour: 'numeric', minute: '2-digit' },
+  dateTime: { day: 'numeric', month: 'short', hour: 'numeric', minute: '2-digit' },
+} satisfies Record<string, Intl.DateTimeFormatOptions>
+
+export type DateStyle = keyof typeof STYLES
+
+const formats = new Map<string, Intl.DateTimeFormat>()
+
+export function formatInstant(
+  instant: number,
+  timeZone: string,
+  locale: string,
+  style: DateStyle = 'dateTime',
+): string {
+  const key = `${locale} ${timeZone} ${style}`
+  let format = formats.get(key)
+  if (!format) {
+    // Billing cycles are Gregorian, whatever calendar the locale prefers.
+    format = new Intl.DateTimeFormat(locale, { ...STYLES[style], timeZone, calendar: 'gregory' })
+    formats.set(key, format)
+  }
+  return format.format(instant)
+}
+
+/** A date or a month reads the same in every zone. */
+export function formatDate(
+  date: CalendarDate | CalendarMonth,
+  locale: string,
+  style: DateStyle = 'medium',
+): string {
+  return formatInstant(Date.parse(date), 'UTC', locale, style)
+}
