@@ -1,0 +1,4 @@
+// Yours to fill (insights).
+export interface Budget {
+  id: string
+}

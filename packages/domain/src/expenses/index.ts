@@ -1,0 +1,6 @@
+export * from './cadence'
+export * from './due-dates'
+export * from './edits'
+export * from './expense'
+export * from './reminders'
+export { valueOn, type Stamp, type Term } from './terms'

@@ -1,0 +1,7 @@
+export * from './alerts'
+export * from './billing'
+export * from './budget'
+export * from './expenses'
+export * from './insights'
+export * from './personal'
+export * from './splits'

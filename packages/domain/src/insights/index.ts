@@ -1,0 +1,2 @@
+// Yours to fill (insights).
+export const CHART_MONTHS = 12

@@ -1,0 +1,3 @@
+export * from '../entries'
+export * from './home'
+export * from './personal-data'
