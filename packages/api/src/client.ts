@@ -1,0 +1,2 @@
+// Yours to fill (offline).
+export type { paths } from './generated/paths'

@@ -1,0 +1,83 @@
+import { PAYMENT_STATES } from '@dueday/domain'
+import { z } from 'zod'
+import { userSchema } from './accounts'
+import { attachmentSchema } from './attachments'
+import { payerSubscriptionSchema } from './billing'
+import { budgetSchema } from './budgets'
+import { amountSchema, dateSchema, errorSchema, idSchema } from './common'
+import { expenseFieldsSchema, expenseRecordSchema } from './expenses'
+import { notificationIdsSchema, notificationSchema } from './notifications'
+import { splitViewSchema } from './splits'
+
+export const MAX_EDITS_PER_SYNC = 200
+
+/** Every kind of record that a phone keeps. */
+export const syncedRecordSchemas = {
+  user: userSchema,
+  expense: expenseRecordSchema,
+  notification: notificationSchema,
+  split: splitViewSchema,
+  subscription: payerSubscriptionSchema,
+  budget: budgetSchema,
+  attachment: attachmentSchema,
+}
+export type RecordKind = keyof typeof syncedRecordSchemas
+export type SyncedRecords = { [Kind in RecordKind]: z.output<(typeof syncedRecordSchemas)[Kind]> }
+
+/** `id` makes a repeat harmless. `at` is by the device's clock, in epoch milliseconds. */
+const editSchema = z.object({ id: idSchema, at: z.int() })
+const expenseEditSchema = editSchema.extend({ expenseId: idSchema })
+
+export const queuedEditSchema = z.discriminatedUnion('kind', [
+  expenseEditSchema.extend({ kind: z.literal('create'), fields: expenseFieldsSchema }),
+  expenseEditSchema.extend({
+    kind: z.literal('change'),
+    fields: expenseFieldsSchema.partial(),
+    correction: z.boolean().optional(),
+  }),
+  expenseEditSchema.extend({
+    kind: z.literal('mark'),
+    dates: z.array(
+      z.object({
+        dueDate: dateSchema,
+        state: z.enum(PAYMENT_STATES).optional(),
+        amountMinor: amountSchema.optional(),
+      }),
+    ),
+  }),
+  expenseEditSchema.extend({ kind: z.literal('delete') }),
+  editSchema.extend({ kind: z.literal('read'), ...notificationIdsSchema.shape }),
+])
+export type QueuedEdit = z.output<typeof queuedEditSchema>
+
+export const syncRequestSchema = z.object({
+  cursor: z.int().min(0),
+  /** The device's clock as it sends, from which the server corrects each edit's `at`. */
+  sentAt: z.int(),
+  /** Each is checked by itself, so that a bad one holds up no other. */
+  edits: z.array(z.looseObject({ id: idSchema })).max(MAX_EDITS_PER_SYNC),
+})
+export type SyncRequest = z.output<typeof syncRequestSchema>
+
+function changesSchema<Item extends z.ZodType>(record: Item) {
+  return z.object({ saved: z.array(record), removed: z.array(z.string()) }).optional()
+}
+
+export const syncResponseSchema = z.object({
+  now: z.int(),
+  /** Every other edit of the request has been applied. */
+  refused: z.array(z.object({ id: z.string(), error: errorSchema })),
+  changes: z.object({
+    user: changesSchema(syncedRecordSchemas.user),
+    expense: changesSchema(syncedRecordSchemas.expense),
+    notification: changesSchema(syncedRecordSchemas.notification),
+    split: changesSchema(syncedRecordSchemas.split),
+    subscription: changesSchema(syncedRecordSchemas.subscription),
+    budget: changesSchema(syncedRecordSchemas.budget),
+    attachment: changesSchema(syncedRecordSchemas.attachment),
+  }),
+  cursor: z.int(),
+  /** More changes wait behind `cursor`. */
+  more: z.boolean(),
+})
+export type SyncResponse = z.output<typeof syncResponseSchema>

@@ -1,0 +1,2 @@
+export * from './describe-alert'
+export * from './options'
