@@ -8,7 +8,10 @@ function project(platform) {
     displayName: platform,
     roots: ['<rootDir>/src'],
     setupFilesAfterEnv: ['<rootDir>/jest.setup.js'],
-    moduleNameMapper: { '\\.css$': '<rootDir>/src/shared/testing/empty.js', ...preset.moduleNameMapper },
+    moduleNameMapper: {
+      '\\.css$': '<rootDir>/src/shared/testing/empty.js',
+      ...preset.moduleNameMapper,
+    },
     transform: { ...preset.transform, '\\.mjs$': preset.transform['\\.[jt]sx?$'] },
     transformIgnorePatterns: preset.transformIgnorePatterns.map((pattern) =>
       pattern.replace('(?!(', `(?!(${ES_MODULES.join('|')}|`),

@@ -9,9 +9,12 @@ jest.mock('@gorhom/bottom-sheet', () => ({
   __esModule: true,
   ...require('@gorhom/bottom-sheet/mock'),
 }))
-jest.mock('react-native-keyboard-controller', () => require('react-native-keyboard-controller/jest'))
-jest.mock('react-native-safe-area-context', () =>
-  require('react-native-safe-area-context/jest/mock').default,
+jest.mock('react-native-keyboard-controller', () =>
+  require('react-native-keyboard-controller/jest'),
+)
+jest.mock(
+  'react-native-safe-area-context',
+  () => require('react-native-safe-area-context/jest/mock').default,
 )
 jest.mock('react-native-worklets', () => require('react-native-worklets/src/mock'))
 require('react-native-gesture-handler/jestSetup')
@@ -27,4 +30,6 @@ require('@/shared/i18n/setup')
 
 // The first render of a file compiles the screens it draws, which is slow on a cold cache.
 require('@testing-library/react-native').configure({ asyncUtilTimeout: 20_000 })
-afterEach(() => require('@testing-library/react-native').act(require('@/shared/lib/toasts').dismissToast))
+afterEach(() =>
+  require('@testing-library/react-native').act(require('@/shared/lib/toasts').dismissToast),
+)

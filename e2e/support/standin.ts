@@ -40,7 +40,9 @@ export function standinClient(url: string, onChange: () => void) {
   }
 
   /** Makes an account through the API. Anything else in `options` goes to `PATCH /me`. */
-  async function signUp(options: Record<string, unknown> & { email?: string; verified?: boolean } = {}) {
+  async function signUp(
+    options: Record<string, unknown> & { email?: string; verified?: boolean } = {},
+  ) {
     const { email = newEmail(), verified = false, ...profile } = options
     const password = 'correct horse battery'
     const { token } = await call('POST', '/auth/signup', { email, password })
@@ -49,7 +51,11 @@ export function standinClient(url: string, onChange: () => void) {
       await asUser('POST', '/auth/code', { email })
       await asUser('POST', '/auth/code', { email, code: await latestCode(email) })
     }
-    const user = await asUser('PATCH', '/me', { timeZone: 'UTC', defaultCurrency: 'USD', ...profile })
+    const user = await asUser('PATCH', '/me', {
+      timeZone: 'UTC',
+      defaultCurrency: 'USD',
+      ...profile,
+    })
     return { email, password, token, user, call: asUser } satisfies Account
   }
 

@@ -2,6 +2,7 @@ import { copyFileSync } from 'node:fs'
 import { join } from 'node:path'
 import { appDirectory, expo, resolve } from './expo.mjs'
 
+process.env.DUEDAY_WEB_BASE = '/app'
 expo('export', '--platform', 'web')
 
 // Skia's engine for the browser, which the charts fetch when they are first drawn.

@@ -56,7 +56,12 @@ function Question(props: Props) {
           busy={busy}
           onPress={handleConfirm}
         />
-        <Button testID="confirm-cancel" variant="ghost" label={cancelLabel ?? t('cancel')} onPress={onClose} />
+        <Button
+          testID="confirm-cancel"
+          variant="ghost"
+          label={cancelLabel ?? t('cancel')}
+          onPress={onClose}
+        />
       </View>
     </>
   )

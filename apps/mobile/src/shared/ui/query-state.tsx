@@ -18,7 +18,8 @@ type Props<Data> = { query: Query<Data>; children: (data: Data) => ReactNode }
 export function QueryState<Data>({ query, children }: Props<Data>) {
   const { t } = useTranslation('common')
   if (query.data !== undefined) return children(query.data)
-  if (query.fetchStatus === 'paused') return <ErrorState message={t('needsNetwork')} onRetry={query.refetch} />
+  if (query.fetchStatus === 'paused')
+    return <ErrorState message={t('needsNetwork')} onRetry={query.refetch} />
   if (query.error && query.fetchStatus === 'idle') {
     return <ErrorState message={errorMessage(query.error)} onRetry={query.refetch} />
   }
@@ -28,8 +29,19 @@ export function QueryState<Data>({ query, children }: Props<Data>) {
 export function ErrorState({ message, onRetry }: { message: string; onRetry: () => unknown }) {
   const { t } = useTranslation('common')
   return (
-    <EmptyState testID="error-state" icon="cloud-offline-outline" title={t('couldNotLoad')} message={message}>
-      <Button testID="retry" variant="secondary" icon="refresh" label={t('retry')} onPress={() => onRetry()} />
+    <EmptyState
+      testID="error-state"
+      icon="cloud-offline-outline"
+      title={t('couldNotLoad')}
+      message={message}
+    >
+      <Button
+        testID="retry"
+        variant="secondary"
+        icon="refresh"
+        label={t('retry')}
+        onPress={() => onRetry()}
+      />
     </EmptyState>
   )
 }

@@ -24,7 +24,12 @@ export function SearchField({ value, onChange, label, testID }: Props) {
         className="min-w-0 flex-1 self-stretch px-2 py-2 font-sans text-[1rem] text-ink"
       />
       {value !== '' && (
-        <IconButton icon="close-circle" color="muted" label={t('clear')} onPress={() => onChange('')} />
+        <IconButton
+          icon="close-circle"
+          color="muted"
+          label={t('clear')}
+          onPress={() => onChange('')}
+        />
       )}
     </View>
   )

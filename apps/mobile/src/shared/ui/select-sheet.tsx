@@ -33,8 +33,8 @@ function Options<Value extends string | number>(props: Props<Value>) {
   const { t } = useTranslation('common')
   const [search, setSearch] = useState('')
   const wanted = search.trim().toLowerCase()
-  const matches = options.filter(({ label, hint = '' }) =>
-    `${label} ${hint}`.toLowerCase().includes(wanted),
+  const matches = options.filter(
+    (option) => !wanted || `${option.label} ${option.hint ?? ''}`.toLowerCase().includes(wanted),
   )
 
   function handleChoose(option: Option<Value>) {

@@ -38,7 +38,9 @@ export function SheetPanel({ onClose, children }: SheetPanelProps) {
         handleIndicatorStyle={{ backgroundColor: colors.border }}
         onClose={handleDragAway}
       >
-        <BottomSheetView style={{ maxHeight, paddingBottom: Math.max(insets.bottom, keyboardHeight) }}>
+        <BottomSheetView
+          style={{ maxHeight, paddingBottom: Math.max(insets.bottom, keyboardHeight) }}
+        >
           {children}
         </BottomSheetView>
       </BottomSheet>

@@ -37,7 +37,13 @@ function OpenSheet({ onClose, title, scroll = true, children, testID }: SheetPro
             <Text variant="heading" role="heading" aria-level={2} className="flex-1">
               {title}
             </Text>
-            <IconButton testID="sheet-close" icon="close" color="muted" label={t('close')} onPress={onClose} />
+            <IconButton
+              testID="sheet-close"
+              icon="close"
+              color="muted"
+              label={t('close')}
+              onPress={onClose}
+            />
           </View>
           {scroll ? (
             <ScrollView

@@ -27,9 +27,18 @@ export function StackScreen(props: Props) {
   ) : null
 
   return (
-    <View testID={testID} className="flex-1 bg-page" style={{ paddingTop: top, paddingBottom: bottom }}>
+    <View
+      testID={testID}
+      className="flex-1 bg-page"
+      style={{ paddingTop: top, paddingBottom: bottom }}
+    >
       <View className="min-h-15 flex-row items-center gap-1 px-2">
-        <IconButton testID="back" icon="chevron-back" label={t('back')} onPress={() => goBack(backTo)} />
+        <IconButton
+          testID="back"
+          icon="chevron-back"
+          label={t('back')}
+          onPress={() => goBack(backTo)}
+        />
         <Text variant="heading" role="heading" numberOfLines={1} className="flex-1">
           {title}
         </Text>

@@ -20,7 +20,14 @@ export type ScreenProps = {
   testID?: string
 }
 
-export function TabScreen({ title, actions, onRefresh, scroll = true, children, testID }: ScreenProps) {
+export function TabScreen({
+  title,
+  actions,
+  onRefresh,
+  scroll = true,
+  children,
+  testID,
+}: ScreenProps) {
   const paddingTop = useSafeAreaInsets().top
   const paddingBottom = useTabBarInset()
   const refreshControl = usePullToRefresh(onRefresh)

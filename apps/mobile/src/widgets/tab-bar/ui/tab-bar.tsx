@@ -16,7 +16,12 @@ export function TabBar({ mode, activeRoute, onSelect }: Props) {
   const bottom = Math.max(useSafeAreaInsets().bottom, MARGIN)
   const { tabs, add } = TABS_BY_MODE[mode]
   const button = (tab: Tab) => (
-    <TabButton key={tab.route} tab={tab} active={tab.route === activeRoute} onPress={() => onSelect(tab.route)} />
+    <TabButton
+      key={tab.route}
+      tab={tab}
+      active={tab.route === activeRoute}
+      onPress={() => onSelect(tab.route)}
+    />
   )
 
   return (

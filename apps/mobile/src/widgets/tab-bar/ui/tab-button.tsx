@@ -15,14 +15,20 @@ export function TabButton({ tab, active, onPress }: Props) {
       aria-current={active ? 'page' : undefined}
       accessibilityState={{ selected: active }}
       onPress={onPress}
-      className={cn('h-13 flex-1 items-center justify-center gap-0.5 rounded-[22px]', active && 'bg-tint')}
+      className={cn(
+        'h-13 flex-1 items-center justify-center gap-0.5 rounded-[22px]',
+        active && 'bg-tint',
+      )}
     >
       <Icon name={active ? tab.icon : `${tab.icon}-outline`} color={active ? 'on-tint' : 'muted'} />
       <Text
         variant="caption"
         numberOfLines={1}
         maxFontSizeMultiplier={1.1}
-        className={cn('text-[12px] leading-[16px] tracking-tight', active && 'font-medium text-on-tint')}
+        className={cn(
+          'text-[12px] leading-[16px] tracking-tight',
+          active && 'font-medium text-on-tint',
+        )}
       >
         {t(`tabs.${tab.label}`)}
       </Text>

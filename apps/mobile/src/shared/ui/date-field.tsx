@@ -1,0 +1,36 @@
+import type { CalendarDate } from '@dueday/dates'
+import { useTranslation } from 'react-i18next'
+import { View } from 'react-native'
+import { DateInput } from './date-input'
+import { Field, type FieldProps } from './field'
+import { IconButton } from './icon-button'
+
+export type DateFieldProps = FieldProps & {
+  /** `YYYY-MM-DD`, or empty for no date. */
+  value: CalendarDate
+  onChange: (date: CalendarDate) => void
+  /** Where the picker opens while there is no date. */
+  today: CalendarDate
+  clearable?: boolean
+}
+
+export function DateField(props: DateFieldProps) {
+  const { label, value, onChange, clearable, testID } = props
+  const { t } = useTranslation('common')
+  return (
+    <Field {...props}>
+      <View className="flex-row items-center gap-1">
+        <DateInput {...props} />
+        {clearable && value !== '' && (
+          <IconButton
+            testID={testID && `${testID}-clear`}
+            icon="close-circle"
+            color="muted"
+            label={t('clearField', { label })}
+            onPress={() => onChange('')}
+          />
+        )}
+      </View>
+    </Field>
+  )
+}
