@@ -1,7 +1,3 @@
-// Yours to fill (billing).
-import type { PayerSubscription } from '@dueday/domain'
-import { z } from 'zod'
-
-export const payerSubscriptionSchema = z.object({
-  id: z.string(),
-}) satisfies z.ZodType<PayerSubscription>
+export * from './billing/dashboard'
+export * from './billing/plans'
+export * from './billing/subscriptions'

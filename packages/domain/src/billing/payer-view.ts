@@ -1,0 +1,148 @@
+import { laterDate, localDate, type CalendarDate, type DateRange } from '@dueday/dates'
+import {
+  dueAlert,
+  trialAlerts,
+  type Alert,
+  type AlertSubject,
+  type AlertWindow,
+  type PlannedAlert,
+} from '../alerts'
+import type { Commitment, Entry } from '../entries'
+import { firstIndexFrom, nthDate } from '../expenses'
+import { isLive, type PayerSubscription } from './subscription'
+
+const RENEWAL_NOTICE_DAYS = 3
+
+type Calendar = Pick<PayerSubscription, 'anchorDate' | 'interval'>
+
+export function periodDate({ anchorDate, interval }: Calendar, period: number): CalendarDate {
+  return nthDate(anchorDate, { cycle: interval }, period)
+}
+
+function firstPeriodFrom({ anchorDate, interval }: Calendar, date: CalendarDate): number {
+  return firstIndexFrom(anchorDate, { cycle: interval }, date)
+}
+
+function payable({ id, planName, amountMinor, currency }: PayerSubscription) {
+  return {
+    source: 'subscription',
+    refId: id,
+    name: planName,
+    category: 'other',
+    amountMinor,
+    currency,
+    ownMinor: amountMinor,
+    automatic: true,
+  } as const
+}
+
+function periodEntry(subscription: PayerSubscription, period: number): Entry {
+  const state = period < subscription.paidPeriods ? 'paid' : 'due'
+  return { ...payable(subscription), date: periodDate(subscription, period), state }
+}
+
+/** The periods that begin in the range. Of an ended subscription only the paid ones count. */
+export function subscriptionEntries(
+  subscription: PayerSubscription,
+  _timeZone: string,
+  range: DateRange,
+): Entry[] {
+  const end = isLive(subscription.state) ? Infinity : subscription.paidPeriods
+  const entries: Entry[] = []
+  for (let period = firstPeriodFrom(subscription, range.from); period < end; period += 1) {
+    const entry = periodEntry(subscription, period)
+    if (entry.date > range.through) break
+    entries.push(entry)
+  }
+  return entries
+}
+
+function isInTrial({ state, opening }: PayerSubscription): boolean {
+  return state === 'trialing' && opening === 'trial'
+}
+
+export function subscriptionCommitment(
+  subscription: PayerSubscription,
+  _timeZone: string,
+): Commitment | null {
+  if (!isLive(subscription.state)) return null
+  const inTrial = isInTrial(subscription)
+  return {
+    ...payable(subscription),
+    cycle: subscription.interval,
+    customDays: null,
+    status: inTrial ? 'trial' : 'active',
+    trialEndDate: inTrial ? subscription.anchorDate : null,
+    next: periodEntry(subscription, subscription.paidPeriods),
+  }
+}
+
+export function subscriptionSubject(
+  { id, planName, businessName, amountMinor, currency }: PayerSubscription,
+  message: string,
+  params?: AlertSubject['params'],
+): AlertSubject {
+  return {
+    topic: 'subscription',
+    refId: id,
+    message,
+    params: { name: planName, business: businessName, amountMinor, currency, ...params },
+  }
+}
+
+/** The `charge_retry` of the retry that is scheduled for `retryDate`. */
+export function retryAlert(subscription: PayerSubscription, retryDate: CalendarDate): Alert {
+  const { id, paidPeriods, retryCount } = subscription
+  return {
+    ...subscriptionSubject(subscription, 'chargeRetry', { date: retryDate }),
+    type: 'charge_retry',
+    key: `charge_retry:${id}:${paidPeriods}:${retryCount}`,
+  }
+}
+
+/** The `due_soon` alerts of the renewals still to come, in order of their days. Lazy and endless. */
+export function* renewalAlerts(
+  subscription: PayerSubscription,
+  window: Omit<AlertWindow, 'until'>,
+): Generator<PlannedAlert> {
+  const { state, opening, paidPeriods } = subscription
+  if (!isLive(state)) return
+  const subject = subscriptionSubject(subscription, 'renewalDue')
+  const first = Math.max(
+    // The first charge is no renewal, and a period that is past due has alerts of its own.
+    opening === 'carry_over' ? 0 : 1,
+    state === 'past_due' ? paidPeriods + 1 : paidPeriods,
+    firstPeriodFrom(subscription, laterDate(window.today, window.remindFrom)),
+  )
+  for (let period = first; ; period += 1) {
+    yield* dueAlert(subject, periodDate(subscription, period), RENEWAL_NOTICE_DAYS, window)
+  }
+}
+
+export function subscriptionTrialAlerts(
+  subscription: PayerSubscription,
+  window: Omit<AlertWindow, 'until'>,
+): PlannedAlert[] {
+  if (!isInTrial(subscription)) return []
+  const subject = subscriptionSubject(subscription, 'trialEnding')
+  return trialAlerts(subject, subscription.anchorDate, window)
+}
+
+/** Every alert of a subscription that can be foreseen and whose day is in the window. */
+export function subscriptionAlerts(
+  subscription: PayerSubscription,
+  timeZone: string,
+  window: AlertWindow,
+): PlannedAlert[] {
+  const { nextChargeAt, retryReminderDate } = subscription
+  const alerts = subscriptionTrialAlerts(subscription, window)
+  if (nextChargeAt && retryReminderDate && retryReminderDate >= window.remindFrom) {
+    const retryDate = localDate(Date.parse(nextChargeAt), timeZone)
+    alerts.push({ ...retryAlert(subscription, retryDate), day: retryReminderDate })
+  }
+  for (const alert of renewalAlerts(subscription, window)) {
+    if (alert.day > window.until) break
+    alerts.push(alert)
+  }
+  return alerts.filter(({ day }) => day <= window.until)
+}
