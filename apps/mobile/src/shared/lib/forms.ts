@@ -33,3 +33,18 @@ export function applyFieldErrors<Values extends FieldValues>(
     form.setError(form.getValues(name) === undefined ? 'root' : name, { message })
   }
 }
+
+/** A form's submit handler. What `save` throws is shown in the form, and the values stay. */
+export function submitForm<Values extends FieldValues, Output>(
+  form: UseFormReturn<Values, unknown, Output>,
+  save: (values: Output) => Promise<unknown>,
+  renamed?: Record<string, FieldPath<Values>>,
+) {
+  const submit = form.handleSubmit((values) =>
+    save(values).catch((error) => applyFieldErrors(form, error, renamed)),
+  )
+  // The keyboard's Enter key still works while the button is busy.
+  return async () => {
+    if (!form.formState.isSubmitting) await submit()
+  }
+}

@@ -1,1 +1,2 @@
 // Stands in for style sheets, which only Metro can compile.
+module.exports = {}
