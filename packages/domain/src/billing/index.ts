@@ -1,2 +1,5 @@
 export * from './payer-view'
+export * from './revenue'
+export * from './standing'
 export * from './subscription'
+export * from './timing'
