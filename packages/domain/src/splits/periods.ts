@@ -1,0 +1,86 @@
+import { LAST_DATE, laterDate, type CalendarDate, type DateRange } from '@dueday/dates'
+import type { Money } from '@dueday/money'
+import { valueOn, type DueDate } from '../expenses'
+import { billDatesFrom, comingDate } from './bill'
+import { excusedSeats, linesOf, type Line } from './lines'
+import { arrangementOn, type Arrangement, type SplitFacts } from './split'
+
+/** One due date of a split. Its shares always sum to its amount. */
+export interface Period extends Money {
+  date: CalendarDate
+  /** The bill's own. A `skipped` date has no amount, and is only listed if someone had paid it. */
+  state: DueDate['state']
+  /** Dates with the same shares and no transfer have the very same array. */
+  lines: Line[]
+}
+
+export const firstSharedDate = (split: SplitFacts) => split.arrangements[0]?.from ?? LAST_DATE
+
+export function lastSharedDate({ arrangements, kept }: SplitFacts): CalendarDate {
+  const last = arrangements.at(-1)
+  return last && !last.arrangement ? Object.keys(kept).reduce(laterDate, last.from) : LAST_DATE
+}
+
+/** The bill's dates, and those that were paid for and then paused or moved away. */
+function* datesFrom(split: SplitFacts, from: CalendarDate, today: CalendarDate) {
+  const paidFor = Object.keys(split.transfers)
+    .filter((date) => date >= from)
+    .sort()
+  const dropped = (date: CalendarDate) =>
+    ({ ...valueOn(split.bill.terms.price, date), date, state: 'skipped' }) as const
+  let next = 0
+  for (const due of billDatesFrom(split.bill, from, today)) {
+    for (let date = paidFor[next]; date && date <= due.date; date = paidFor[(next += 1)]) {
+      if (date < due.date) yield dropped(date)
+    }
+    yield due
+  }
+  yield* paidFor.slice(next).map(dropped)
+}
+
+/** The split's due dates in order from `from` on. It is lazy: stop when you have enough. */
+export function* periodsFrom(
+  split: SplitFacts,
+  from: CalendarDate,
+  today: CalendarDate,
+  through = LAST_DATE,
+): Generator<Period> {
+  const excused = excusedSeats(split.seats)
+  const last = lastSharedDate(split)
+  let usual: (Money & { arrangement: Arrangement; lines: Line[] }) | undefined
+
+  for (const due of datesFrom(split, laterDate(from, firstSharedDate(split)), today)) {
+    const { date, currency, state } = due
+    if (date > last || date > through) return
+    const arrangement = arrangementOn(split, date)
+    const transfers = split.transfers[date]
+    if (!arrangement || (state === 'skipped' && !transfers)) continue
+
+    const price = { amountMinor: state === 'skipped' ? 0 : due.amountMinor, currency }
+    if (transfers) {
+      yield { ...price, date, state, lines: linesOf(arrangement, price, transfers, excused) }
+      continue
+    }
+    if (
+      usual?.arrangement !== arrangement ||
+      usual.amountMinor !== price.amountMinor ||
+      usual.currency !== currency
+    ) {
+      usual = { ...price, arrangement, lines: linesOf(arrangement, price, [], excused) }
+    }
+    yield { ...price, date, state, lines: usual.lines }
+  }
+}
+
+export function periodsIn(split: SplitFacts, range: DateRange, today: CalendarDate): Period[] {
+  return [...periodsFrom(split, range.from, today, range.through)]
+}
+
+export function periodOn(split: SplitFacts, date: CalendarDate, today: CalendarDate) {
+  return periodsIn(split, { from: date, through: date }, today).at(0)
+}
+
+/** The last date that a list of payments shows: the first due date on or after today. */
+export function listedThrough(split: SplitFacts, today: CalendarDate): CalendarDate {
+  return comingDate(split.bill, today) ?? LAST_DATE
+}

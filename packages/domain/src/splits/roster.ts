@@ -1,0 +1,31 @@
+import type { Money } from '@dueday/money'
+import { billPrice } from './bill'
+import { toPercent } from './proposal'
+import { carriedOver, divide, sumOf, WHOLE_PERCENT } from './shares'
+import { currentArrangement, isSeated, OWNER_SEAT, type Person, type SplitFacts } from './split'
+
+export interface Standing<P extends Person> {
+  person: P
+  shareMinor: number
+  percent: number | null
+}
+
+/** Everyone who is in the split now, with their share of its price or of one that is being typed. */
+export function rosterOf<P extends Person>(
+  split: Omit<SplitFacts, 'seats'> & { seats: P[] },
+  price: Money = billPrice(split.bill),
+): Standing<P>[] {
+  const current = currentArrangement(split)
+  const seated = split.seats.filter(isSeated)
+  if (!current)
+    return seated.map((person) => ({ person, shareMinor: price.amountMinor, percent: null }))
+
+  const shares = divide(carriedOver(current, billPrice(split.bill), price), price)
+  const weights = new Map(current.parts.map(({ seat, weight }) => [seat, weight]))
+  weights.set(OWNER_SEAT, WHOLE_PERCENT - sumOf([...weights.values()]))
+  return seated.map((person) => ({
+    person,
+    shareMinor: shares.get(person.id) ?? 0,
+    percent: current.method === 'percent' ? toPercent(weights.get(person.id) ?? 0) : null,
+  }))
+}
