@@ -4,7 +4,7 @@ import { toPercent } from './proposal'
 import { carriedOver, divide, sumOf, WHOLE_PERCENT } from './shares'
 import { currentArrangement, isSeated, OWNER_SEAT, type Person, type SplitFacts } from './split'
 
-export interface Standing<P extends Person> {
+export interface RosterEntry<P extends Person> {
   person: P
   shareMinor: number
   percent: number | null
@@ -14,7 +14,7 @@ export interface Standing<P extends Person> {
 export function rosterOf<P extends Person>(
   split: Omit<SplitFacts, 'seats'> & { seats: P[] },
   price: Money = billPrice(split.bill),
-): Standing<P>[] {
+): RosterEntry<P>[] {
   const current = currentArrangement(split)
   const seated = split.seats.filter(isSeated)
   if (!current)
