@@ -19,6 +19,9 @@ jest.mock(
 jest.mock('react-native-worklets', () => require('react-native-worklets/src/mock'))
 require('react-native-gesture-handler/jestSetup')
 
+for (const spec of ['DatePicker', 'TimePicker', 'MaterialDatePicker', 'MaterialTimePicker']) {
+  jest.doMock(`@react-native-community/datetimepicker/src/specs/NativeModule${spec}`, () => ({}))
+}
 jest.mock('expo-crypto', () => ({ randomUUID: () => require('node:crypto').randomUUID() }))
 jest.mock('expo-font', () => ({ isLoaded: () => true, loadAsync: async () => {} }))
 jest.mock('uniwind', () => ({

@@ -1,19 +1,20 @@
-import { useState, type ReactNode } from 'react'
+import { useState } from 'react'
 import { useTranslation } from 'react-i18next'
-import { FlatList, View } from 'react-native'
-import { Icon } from './icon'
-import { Pressable } from './pressable'
+import { FlatList } from 'react-native'
+import { OptionRow, type Option } from './option-row'
 import { SearchField } from './search-field'
 import { Sheet, type SheetProps } from './sheet'
 import { Text } from './text'
 
-export type Option<Value> = { value: Value; label: string; hint?: string; leading?: ReactNode }
+export type { Option }
 
 export type Choice<Value> = {
   options: readonly Option<Value>[]
   value: Value | null | undefined
   onChange: (value: Value) => void
   searchable?: boolean
+  /** Lays short options out in a grid, so that all are in view. */
+  columns?: number
 }
 
 type Props<Value> = Choice<Value> & Pick<SheetProps, 'open' | 'onClose' | 'title' | 'testID'>
@@ -29,7 +30,7 @@ export function SelectSheet<Value extends string | number>(props: Props<Value>) 
 }
 
 function Options<Value extends string | number>(props: Props<Value>) {
-  const { options, value, searchable, onChange, onClose } = props
+  const { options, value, searchable, columns, onChange, onClose } = props
   const { t } = useTranslation('common')
   const [search, setSearch] = useState('')
   const wanted = search.trim().toLowerCase()
@@ -47,28 +48,19 @@ function Options<Value extends string | number>(props: Props<Value>) {
       {searchable && <SearchField testID="option-search" value={search} onChange={setSearch} />}
       <FlatList
         data={matches}
+        numColumns={columns}
         // With a search the height is fixed, so that the sheet does not jump while typing.
         className={searchable ? 'h-96 shrink grow-0' : 'shrink grow-0'}
         keyboardShouldPersistTaps="handled"
         keyExtractor={(option) => String(option.value)}
         ListEmptyComponent={<Text className="py-6 text-center text-muted">{t('noMatches')}</Text>}
         renderItem={({ item }) => (
-          <Pressable
-            role="radio"
-            aria-checked={item.value === value}
-            testID={`option-${item.value}`}
+          <OptionRow
+            option={item}
+            chosen={item.value === value}
+            inGrid={Boolean(columns)}
             onPress={() => handleChoose(item)}
-            className="min-h-13 flex-row items-center gap-3 py-1.5"
-          >
-            {item.leading}
-            <View className="flex-1">
-              <Text className={item.value === value ? 'font-semibold text-primary' : undefined}>
-                {item.label}
-              </Text>
-              {item.hint ? <Text variant="muted">{item.hint}</Text> : null}
-            </View>
-            {item.value === value && <Icon name="checkmark" color="primary" />}
-          </Pressable>
+          />
         )}
       />
     </>

@@ -1,0 +1,42 @@
+import type { ReactNode } from 'react'
+import { View } from 'react-native'
+import { cn } from '@/shared/lib/cn'
+import { Icon } from './icon'
+import { Pressable } from './pressable'
+import { Text } from './text'
+
+export type Option<Value> = { value: Value; label: string; hint?: string; leading?: ReactNode }
+
+type Props = {
+  option: Option<string | number>
+  chosen: boolean
+  inGrid: boolean
+  onPress: () => void
+}
+
+export function OptionRow({ option, chosen, inGrid, onPress }: Props) {
+  return (
+    <Pressable
+      role="radio"
+      aria-checked={chosen}
+      testID={`option-${option.value}`}
+      onPress={onPress}
+      className={cn(
+        'min-h-13 flex-row items-center gap-3 rounded-control px-3 py-1.5',
+        inGrid && 'flex-1 px-0',
+        chosen && 'bg-tint',
+      )}
+    >
+      {option.leading}
+      <View className={cn('flex-1', inGrid && 'items-center')}>
+        <Text className={cn(chosen && 'font-semibold text-on-tint')}>{option.label}</Text>
+        {option.hint ? (
+          <Text variant="muted" className={cn(chosen && 'text-on-tint')}>
+            {option.hint}
+          </Text>
+        ) : null}
+      </View>
+      {chosen && !inGrid && <Icon name="checkmark" color="on-tint" />}
+    </Pressable>
+  )
+}
