@@ -1,5 +1,5 @@
 export * from './balances'
-export { billFields, billPrice, comingDate, runningDate, type Bill } from './bill'
+export { billFields, billOf, billPrice, comingDate, runningDate, type Bill } from './bill'
 export * from './changes'
 export { debtsOf, type Line } from './lines'
 export * from './periods'

@@ -1,0 +1,25 @@
+import { View } from 'react-native'
+import { cn } from '@/shared/lib/cn'
+import { Text } from '@/shared/ui/text'
+
+/** A person's initial. It is an outline until they have joined, and after they have gone. */
+export function Avatar({ name, outlined }: { name: string; outlined?: boolean }) {
+  const [initial = '?'] = name.trim()
+  return (
+    <View
+      aria-hidden
+      className={cn(
+        'h-10 w-10 items-center justify-center rounded-full',
+        outlined ? 'border border-dashed border-muted' : 'bg-tint',
+      )}
+    >
+      <Text
+        variant="strong"
+        maxFontSizeMultiplier={1.3}
+        className={outlined ? 'text-muted' : 'text-on-tint'}
+      >
+        {initial.toLocaleUpperCase()}
+      </Text>
+    </View>
+  )
+}

@@ -1,0 +1,2 @@
+export { setShare } from './model/set-share'
+export { ShareRows } from './ui/share-rows'

@@ -1,0 +1,1 @@
+export { JoinSplitScreen } from './ui/join-split-screen'

@@ -1,0 +1,34 @@
+import {
+  isSeated,
+  personKey,
+  rosterOf,
+  type Balance,
+  type SeatView,
+  type SplitView,
+} from '@dueday/domain'
+
+export interface Member {
+  seat: SeatView
+  /** `null` for someone who has gone. */
+  shareMinor: number | null
+  balance: Balance | undefined
+}
+
+/** Everyone in the split, then those who declined or have gone with money unsettled. */
+export function membersOf(split: SplitView, balances: Map<string, Balance>): Member[] {
+  const roster = split.status === 'running' ? rosterOf(split) : []
+  const shares = new Map(roster.map(({ person, shareMinor }) => [person.id, shareMinor]))
+  const latest = new Map(split.seats.map((seat) => [personKey(seat), seat]))
+  for (const seat of split.seats.filter(isSeated)) latest.set(personKey(seat), seat)
+  return [...latest]
+    .map(([key, seat]) => ({
+      seat,
+      shareMinor: shares.get(seat.id) ?? null,
+      balance: balances.get(key),
+    }))
+    .filter(
+      ({ seat, balance, shareMinor }) =>
+        shareMinor !== null || balance || seat.state === 'declined',
+    )
+    .sort((a, b) => Number(isSeated(b.seat)) - Number(isSeated(a.seat)))
+}

@@ -1,0 +1,1 @@
+export { SplitSetupScreen } from './ui/split-setup-screen'

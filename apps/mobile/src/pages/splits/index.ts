@@ -1,0 +1,1 @@
+export { SplitsScreen } from './ui/splits-screen'

@@ -1,0 +1,1 @@
+export { NewSharesPreview } from './ui/new-shares-preview'

@@ -1,0 +1,1 @@
+export { SplitStatus } from './ui/split-status'

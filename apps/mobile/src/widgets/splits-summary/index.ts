@@ -1,0 +1,1 @@
+export { SplitsSummary } from './ui/splits-summary'
