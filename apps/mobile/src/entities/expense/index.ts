@@ -1,0 +1,2 @@
+export { createExpense, deleteExpense, editExpense, markDueDates } from './api/expense-repository'
+export { useExpense, useExpenses } from './model/hooks'

@@ -1,0 +1,2 @@
+export { markRead } from './api/mark-read'
+export { useNotifications, useUnreadCount } from './model/hooks'

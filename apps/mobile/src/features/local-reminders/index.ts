@@ -1,0 +1,2 @@
+export { useReminderPermission } from './model/use-reminder-permission'
+export { LocalReminders } from './ui/local-reminders'

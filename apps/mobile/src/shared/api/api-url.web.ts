@@ -1,0 +1,2 @@
+export const API_URL: string =
+  process.env.EXPO_PUBLIC_API_URL?.replace(/\/+$/, '') || window.location.origin

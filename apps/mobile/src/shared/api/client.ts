@@ -1,0 +1,25 @@
+import { createApiClient, type ApiError } from '@dueday/api'
+import { API_URL } from './api-url'
+
+type Authorization = { token: string; onRefused: (error: ApiError) => void }
+
+let current: Authorization | undefined
+
+/** Sets the token that calls carry, and what to do when the server answers 401 to it. */
+export function authorize(authorization: Authorization | undefined) {
+  current = authorization
+}
+
+/** For requests that `api` does not make, such as an image's. */
+export function authHeaders(): Record<string, string> {
+  return current ? { Authorization: `Bearer ${current.token}` } : {}
+}
+
+export const api = createApiClient({
+  baseUrl: API_URL,
+  token: () => current?.token,
+  onUnauthorized(error, token) {
+    // A late answer to an earlier session must not end this one.
+    if (token === current?.token) current.onRefused(error)
+  },
+})

@@ -1,0 +1,3 @@
+export function SyncStatus() {
+  return null
+}

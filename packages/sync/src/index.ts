@@ -1,0 +1,6 @@
+export * from './account-storage'
+export * from './edit-queue'
+export * from './replica'
+export * from './scheduler'
+export * from './view'
+export * from './in-turn'
