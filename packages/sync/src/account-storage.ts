@@ -39,7 +39,8 @@ export function accountStorage(storage: KeyValueStorage, userId: string) {
     const values = new Map<string, Value | undefined>()
     if (wanted.length === 0) return values
     for (const [key, text] of await storage.multiGet(keysOf(wanted))) {
-      if (text !== null) values.set(key.slice(prefix.length), schema.safeParse(parseJson(text)).data)
+      if (text !== null)
+        values.set(key.slice(prefix.length), schema.safeParse(parseJson(text)).data)
     }
     return values
   }

@@ -1,12 +1,7 @@
 // A device's copy of one account: the server's records, and a queue of edits replayed over them.
 // An edit is stored before it shows, and leaves the queue only once the records that hold its
 // result are stored. A crash between the two sends it again, which the server ignores.
-import {
-  queuedEditSchema,
-  type SyncRequest,
-  type SyncResponse,
-  type User,
-} from '@dueday/api'
+import { queuedEditSchema, type SyncRequest, type SyncResponse, type User } from '@dueday/api'
 import { localDate } from '@dueday/dates'
 import { accountStorage, type KeyValueStorage } from './account-storage'
 import { nextBatch } from './batch'

@@ -24,8 +24,14 @@ export const syncedRecordSchemas = {
 export type RecordKind = keyof typeof syncedRecordSchemas
 export type SyncedRecords = { [Kind in RecordKind]: z.output<(typeof syncedRecordSchemas)[Kind]> }
 
-/** `id` makes a repeat harmless. `at` is by the device's clock, in epoch milliseconds. */
-const editSchema = z.object({ id: idSchema, at: z.int() })
+const editSchema = z.object({
+  /** Makes a repeat harmless. */
+  id: idSchema,
+  /** When it was made, in epoch milliseconds, by the same clock as `sentAt`. */
+  at: z.int(),
+  /** The server's `now` at the last sync before it was made. */
+  notBefore: z.int().optional(),
+})
 const expenseEditSchema = editSchema.extend({ expenseId: idSchema })
 
 export const queuedEditSchema = z.discriminatedUnion('kind', [
@@ -79,5 +85,7 @@ export const syncResponseSchema = z.object({
   cursor: z.int(),
   /** More changes wait behind `cursor`. */
   more: z.boolean(),
+  /** The cursor could not be followed: these changes replace all that the device holds. */
+  reset: z.boolean().optional(),
 })
 export type SyncResponse = z.output<typeof syncResponseSchema>

@@ -16,8 +16,10 @@ export const sync = {
   review: 'Review',
   trouble: {
     full: 'This device is out of room, so some bills will only show online.',
-    damaged: 'Some data saved on this device was damaged. It comes back from your account once you’re online.',
-    editDamaged: 'An edit saved on this device was damaged and couldn’t be sent. Check your latest changes.',
+    damaged:
+      'Some data saved on this device was damaged. It comes back from your account once you’re online.',
+    editDamaged:
+      'An edit saved on this device was damaged and couldn’t be sent. Check your latest changes.',
   },
   refused: {
     banner_one: '{{count}} edit wasn’t saved',
