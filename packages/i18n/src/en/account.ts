@@ -7,6 +7,10 @@ export const account = {
   notNow: 'Not now',
   openInApp: 'Open in the Dueday app',
   forInvitation: 'Sign in or create an account, and your invitation opens next.',
+  ended: {
+    expired: 'Your session ended. Sign in again, and any changes waiting on this device are sent.',
+    deleted: 'Your data has been deleted, from this device too.',
+  },
   signIn: {
     title: 'Welcome back',
     lead: 'Sign in to see what’s due.',
@@ -98,8 +102,8 @@ export const account = {
     title: 'Sign out?',
     message: 'Reminders stop on this device. Your bills stay in your account.',
     unsynced_one:
-      '{{count}} change on this device has not reached the server yet. Connect first, or it may be lost.',
+      '{{count}} change has not reached the server. It waits on this device until you sign in here again.',
     unsynced_other:
-      '{{count}} changes on this device have not reached the server yet. Connect first, or they may be lost.',
+      '{{count}} changes have not reached the server. They wait on this device until you sign in here again.',
   },
 }

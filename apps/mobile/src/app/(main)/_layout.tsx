@@ -1,5 +1,30 @@
 import { Stack } from 'expo-router'
+import { useState } from 'react'
+import { View } from 'react-native'
+import { SafeAreaProvider } from 'react-native-safe-area-context'
+import { useSession } from '@/entities/session'
+import { SignInRedirect } from '@/pages/auth'
+import { Loading } from '@/shared/ui/spinner'
+import { SyncStatus } from '@/widgets/sync-status'
 
+export { CrashScreen as ErrorBoundary } from '@/pages/crash'
+
+/** Every route under this folder needs a session. */
 export default function MainLayout() {
-  return <Stack screenOptions={{ headerShown: false }} />
+  const { status } = useSession()
+  const [wasSignedIn, setWasSignedIn] = useState(false)
+  if (status === 'signed-in' && !wasSignedIn) setWasSignedIn(true)
+
+  if (status === 'loading') return <Loading />
+  // The screen that one person left is not a link for the next to return to.
+  if (status === 'signed-out') return <SignInRedirect keepLink={!wasSignedIn} />
+  return (
+    <View className="flex-1 bg-page">
+      <SyncStatus />
+      {/* Measured again here, so that screens under a banner leave no room for the status bar. */}
+      <SafeAreaProvider>
+        <Stack screenOptions={{ headerShown: false }} />
+      </SafeAreaProvider>
+    </View>
+  )
 }

@@ -6,7 +6,8 @@ import { useKeyboardState } from 'react-native-keyboard-controller'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
 import { useColors } from '@/shared/lib/use-colors'
 
-const ROOM_ABOVE = 48
+// Clears the tallest status bar and the handle.
+const ROOM_ABOVE = 96
 
 export type SheetPanelProps = { onClose: () => void; children: ReactNode }
 
@@ -16,7 +17,7 @@ export function SheetPanel({ onClose, children }: SheetPanelProps) {
   const insets = useSafeAreaInsets()
   const sheet = useRef<BottomSheet>(null)
   const keyboardHeight = useKeyboardState((state) => (state.isVisible ? state.height : 0))
-  const maxHeight = useWindowDimensions().height - insets.top - ROOM_ABOVE
+  const maxHeight = useWindowDimensions().height - ROOM_ABOVE
 
   function handleDragAway() {
     onClose()

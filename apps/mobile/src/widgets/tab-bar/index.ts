@@ -1,1 +1,1 @@
-export { TabBar } from './ui/tab-bar'
+export { TabsLayout } from './ui/tabs-layout'

@@ -1,0 +1,1 @@
+export { routeOfLink as redirectSystemPath } from '@/shared/lib/route-of-link'

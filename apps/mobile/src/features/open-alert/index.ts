@@ -1,0 +1,1 @@
+export { alertHref } from './model/alert-href'

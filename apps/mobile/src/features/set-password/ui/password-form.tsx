@@ -1,0 +1,66 @@
+import { passwordChangeSchema } from '@dueday/api'
+import { zodResolver } from '@hookform/resolvers/zod'
+import { useForm } from 'react-hook-form'
+import { useTranslation } from 'react-i18next'
+import { View } from 'react-native'
+import { api, unwrap } from '@/shared/api'
+import { submitForm } from '@/shared/lib/forms'
+import { showToast } from '@/shared/lib/toasts'
+import { Button } from '@/shared/ui/button'
+import { FormError } from '@/shared/ui/form-error'
+import { PasswordField } from '@/shared/ui/password-field'
+
+type Props = {
+  asksForCurrent?: boolean
+  /** The token of a session that the app has not started yet. */
+  token?: string
+  onSaved: () => unknown
+}
+
+export function PasswordForm({ asksForCurrent, token, onSaved }: Props) {
+  const { t } = useTranslation('account')
+  const form = useForm({
+    resolver: zodResolver(passwordChangeSchema),
+    defaultValues: { password: '', currentPassword: asksForCurrent ? '' : undefined },
+  })
+  const handleSubmit = submitForm(form, async ({ password, currentPassword }) => {
+    const body = { password, currentPassword: currentPassword || undefined }
+    const headers = token ? { Authorization: `Bearer ${token}` } : {}
+    await unwrap(api.PUT('/me/password', { body, headers }))
+    showToast(t('newPassword.saved'))
+    await onSaved()
+  })
+
+  return (
+    <View className="gap-4">
+      {asksForCurrent && (
+        <PasswordField
+          control={form.control}
+          name="currentPassword"
+          testID="current-password"
+          label={t('newPassword.current')}
+          hint={t('newPassword.currentHint')}
+          autoComplete="current-password"
+          enterKeyHint="next"
+          onSubmitEditing={() => form.setFocus('password')}
+        />
+      )}
+      <PasswordField
+        control={form.control}
+        name="password"
+        testID="new-password"
+        label={t('newPassword.label')}
+        hint={t('passwordHint')}
+        autoComplete="new-password"
+        onSubmitEditing={handleSubmit}
+      />
+      <FormError control={form.control} />
+      <Button
+        testID="save-password"
+        label={t('newPassword.submit')}
+        busy={form.formState.isSubmitting}
+        onPress={handleSubmit}
+      />
+    </View>
+  )
+}

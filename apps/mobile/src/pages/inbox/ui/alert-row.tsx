@@ -1,0 +1,40 @@
+import type { Notification } from '@dueday/api'
+import { describeAlert } from '@dueday/i18n'
+import { useTranslation } from 'react-i18next'
+import { View } from 'react-native'
+import { LOCALE } from '@/shared/config/device'
+import { dates } from '@/shared/lib/dates'
+import { IconCircle } from '@/shared/ui/icon'
+import { Pressable } from '@/shared/ui/pressable'
+import { Text } from '@/shared/ui/text'
+import { ALERT_ICONS } from '../model/appearance'
+
+export function AlertRow({ alert, onPress }: { alert: Notification; onPress: () => void }) {
+  const { t, i18n } = useTranslation('account')
+  const { title, body } = describeAlert(i18n, alert, LOCALE)
+  // A newer server may send a type that this app has no icon for.
+  const icon = ALERT_ICONS[alert.type] ?? { name: 'notifications' }
+  return (
+    <Pressable
+      testID={`alert-${alert.type}`}
+      onPress={onPress}
+      className="flex-row gap-3 px-4 py-3"
+    >
+      <IconCircle {...icon} />
+      <View className="flex-1 gap-0.5">
+        <Text className={alert.read ? undefined : 'font-semibold'}>{title}</Text>
+        <Text variant="muted">{body}</Text>
+        <Text variant="caption">{dates.instant(alert.sentAt)}</Text>
+      </View>
+      <View className="w-2.5 pt-2">
+        {!alert.read && (
+          <View
+            role="img"
+            aria-label={t('inbox.unread')}
+            className="h-2.5 w-2.5 rounded-full bg-primary"
+          />
+        )}
+      </View>
+    </Pressable>
+  )
+}
