@@ -35,6 +35,16 @@ function refusal(status: number, body: unknown): ApiError {
   return data ? new ApiError(status, data) : ownError(status, 'unexpected_answer')
 }
 
+/** The time-out covers the reading of the body too. */
+async function fetchInTime(request: Request): Promise<Response> {
+  const signal = AbortSignal.timeout(REQUEST_TIMEOUT_MS)
+  try {
+    return await fetch(request, { signal })
+  } catch {
+    throw ownError(0, signal.aborted ? 'timeout' : 'unreachable')
+  }
+}
+
 interface ClientOptions {
   baseUrl: string
   token: () => string | undefined
@@ -43,15 +53,12 @@ interface ClientOptions {
 }
 
 export function createApiClient({ baseUrl, token, onUnauthorized }: ClientOptions): ApiClient {
-  const client = createClient<paths>({
-    baseUrl,
-    // The time-out covers the reading of the body too.
-    fetch: (request) => fetch(request, { signal: AbortSignal.timeout(REQUEST_TIMEOUT_MS) }),
-  })
+  const client = createClient<paths>({ baseUrl, fetch: fetchInTime })
   client.use({
     onRequest({ request }) {
       const bearer = token()
-      if (bearer) request.headers.set('Authorization', `Bearer ${bearer}`)
+      if (!bearer || request.headers.has('Authorization')) return
+      request.headers.set('Authorization', `Bearer ${bearer}`)
     },
     async onResponse({ request, response, schemaPath }) {
       // A wrong password or code says nothing about the session.
@@ -69,9 +76,9 @@ export function createApiClient({ baseUrl, token, onUnauthorized }: ClientOption
 export async function unwrap<Data>(
   call: Promise<{ data?: Data; error?: unknown; response: Response }>,
 ): Promise<Data> {
-  const { data, error, response } = await call.catch((cause: Error) => {
-    if (cause instanceof ApiError) throw cause
-    throw ownError(0, /^(?:Timeout|Abort)Error$/.test(cause.name) ? 'timeout' : 'unreachable')
+  const { data, error, response } = await call.catch((cause: unknown) => {
+    // The body was cut short, or came from something that is not the server, such as a hotel's Wi-Fi.
+    throw cause instanceof ApiError ? cause : ownError(0, 'unreachable')
   })
   if (!response.ok) throw refusal(response.status, error)
   return data as Data

@@ -141,7 +141,6 @@ export async function openReplica({ user, send, deviceNow, newId, ...options }: 
   }
 
   return {
-    storage,
     now: clock.now,
     getState: () => state,
 
@@ -156,6 +155,11 @@ export async function openReplica({ user, send, deviceNow, newId, ...options }: 
     sync: () => syncing(syncAll),
     /** Shows the edits that another tab has queued. */
     refresh: () => update(adoptEdits),
+
+    /** Small values that the device keeps for this account, and can do without. */
+    readNote: storage.readOne,
+    writeNote: (name: string, value: unknown) =>
+      storing(async () => closed || storage.write(name, value)).catch(() => {}),
 
     discard: (entry: QueueEntry) => update(() => queue.remove([entry])),
     retry: (entry: QueueEntry) =>

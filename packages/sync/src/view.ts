@@ -1,7 +1,7 @@
 import type { RecordKind, SyncedRecords } from '@dueday/api'
 import { applyExpenseEdit, type Expense } from '@dueday/domain'
 import type { QueueEntry } from './edit-queue'
-import { EMPTY_CACHE, type Records } from './records'
+import { EMPTY_CACHE, RECORD_KINDS, type Records } from './records'
 
 export const NO_RECORDS = EMPTY_CACHE.records
 
@@ -50,9 +50,10 @@ function unlessSame<Value>(next: ReadonlyMap<string, Value>, last: ReadonlyMap<s
 
 /** What the user sees: the server's records with the waiting edits replayed over them. */
 export function replay(server: Records, waiting: QueueEntry[], last: Records): Records {
-  return {
+  const shown = {
     ...server,
     expense: unlessSame(replayExpenses(server.expense, waiting), last.expense),
     notification: replayReads(server.notification, waiting),
   }
+  return RECORD_KINDS.every((kind) => shown[kind] === last[kind]) ? last : shown
 }

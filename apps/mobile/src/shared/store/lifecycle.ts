@@ -16,7 +16,9 @@ export function currentReplica(): Replica | undefined {
   return open?.replica
 }
 
-async function syncAndReport(replica: Replica): Promise<boolean> {
+type AfterSync = (replica: Replica) => Promise<void>
+
+async function syncAndReport(replica: Replica, afterSync: AfterSync): Promise<boolean> {
   const failure = await replica.sync().then(
     () => undefined,
     (error: Error) => error,
@@ -24,6 +26,8 @@ async function syncAndReport(replica: Replica): Promise<boolean> {
   if (replica !== open?.replica) return false
   setOnline(!(failure instanceof ApiError && failure.isUnreachable))
   if (failure || getStore().failure) setStore({ ...getStore(), failure })
+  // What fails here is tried again after the next sync.
+  if (!failure) await afterSync(replica).catch(() => {})
   return !failure
 }
 
@@ -49,7 +53,7 @@ function keepInSync(replica: Replica, scheduler: SyncScheduler) {
 }
 
 /** Shows what this device holds of the user's account, and keeps it in step with the server. */
-export async function openStore(user: User) {
+export async function openStore(user: User, afterSync: AfterSync) {
   const replica = await openReplica({
     user,
     storage: AsyncStorage,
@@ -57,7 +61,7 @@ export async function openStore(user: User) {
     deviceNow: () => Date.now(),
     newId: randomUUID,
   })
-  const scheduler = syncScheduler(() => syncAndReport(replica))
+  const scheduler = syncScheduler(() => syncAndReport(replica, afterSync))
   open = { replica, scheduler, stop: keepInSync(replica, scheduler) }
   setStore(replica.getState())
   scheduler.resume()

@@ -1,9 +1,10 @@
-import { sessionSchema, type Session } from '@dueday/api'
+import type { Session } from '@dueday/api'
 import { accountStorage, inTurn } from '@dueday/sync'
 import AsyncStorage from '@react-native-async-storage/async-storage'
 import { api, authorize, queryClient } from '@/shared/api'
 import { closeStore, currentReplica, openStore } from '@/shared/store'
 import { eraseSecret, readSecret, writeSecret } from '../api/secret'
+import { followTimeZone } from './follow-time-zone'
 import { setSessionState, type EndedBy } from './session-state'
 
 const changing = inTurn()
@@ -15,7 +16,7 @@ async function enter(session: Session) {
     token: session.token,
     onRefused: ({ code }) => void end(session, code === 'account_deleted' ? 'deleted' : 'expired'),
   })
-  await openStore(session.user)
+  await openStore(session.user, followTimeZone)
   setSessionState({ status: 'signed-in' })
 }
 
@@ -37,7 +38,8 @@ function end(session: Session | undefined, endedBy: EndedBy) {
 
 async function storedSession(): Promise<Session | undefined> {
   try {
-    return sessionSchema.parse(JSON.parse((await readSecret()) ?? ''))
+    const session: Session = JSON.parse((await readSecret()) ?? '')
+    return session.token && session.user.id ? session : undefined
   } catch {
     return undefined
   }

@@ -6,3 +6,8 @@ export const CHANNEL_ID = 'reminders'
 export type PermissionStatus = 'granted' | 'undetermined' | 'denied' | 'unavailable'
 
 export type OpenedAlert = Pick<Notification, 'type' | 'topic' | 'refId' | 'params'>
+
+export type LocalRemindersProps = {
+  /** There is no alert where the notification stood for several, or asked to open the app. */
+  onOpen: (alert: OpenedAlert | undefined) => void
+}

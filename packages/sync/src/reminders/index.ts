@@ -1,0 +1,2 @@
+export { ledgerSchema, type Ledger } from './ledger'
+export { reviewReminders, type ScheduledReminder } from './review'
