@@ -1,0 +1,6 @@
+export { setDueState } from './model/payments'
+export { useTicks } from './model/use-ticks'
+export { BacklogNotice } from './ui/backlog-notice'
+export { DueDateSheet } from './ui/due-date-sheet'
+export { MarkPaidButton } from './ui/mark-paid-button'
+export { PaidTick } from './ui/paid-tick'

@@ -1,0 +1,1 @@
+export { EditExpenseScreen, NewExpenseScreen } from './ui/expense-form-screens'

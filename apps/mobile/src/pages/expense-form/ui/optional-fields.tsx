@@ -1,0 +1,66 @@
+import type { CalendarDate } from '@dueday/dates'
+import { Controller } from 'react-hook-form'
+import { useTranslation } from 'react-i18next'
+import { View } from 'react-native'
+import { useCategoryOptions } from '@/entities/category'
+import { leadText } from '@/entities/entry'
+import { AttachmentField } from '@/features/attach-file'
+import { fieldProps } from '@/shared/lib/forms'
+import { useRecords } from '@/shared/store'
+import { DateField } from '@/shared/ui/date-field'
+import { FormTextField } from '@/shared/ui/form-text-field'
+import { SelectField } from '@/shared/ui/select-field'
+import { SwitchRow } from '@/shared/ui/switch-row'
+import type { FormControl } from '../model/form-schema'
+
+const LEAD_DAYS = Array.from({ length: 31 }, (_, days) => days)
+
+type Props = { control: FormControl; expenseId?: string; today: CalendarDate }
+
+/** The fields whose defaults are right for most bills. */
+export function OptionalFields({ control, expenseId, today }: Props) {
+  const { t } = useTranslation('bills')
+  const categories = useCategoryOptions()
+  const attached = useRecords('attachment').filter((file) => file.expenseId === expenseId)
+  const leads = LEAD_DAYS.map((value) => ({ value, get label() { return leadText(value) } }))
+  return (
+    <>
+      <View className="flex-row flex-wrap items-start gap-x-3 gap-y-4">
+        <Controller
+          control={control}
+          name="category"
+          render={(field) => (
+            <SelectField {...fieldProps(field)} testID="category" className="grow basis-40" label={t('form.category')} options={categories} />
+          )}
+        />
+        <Controller
+          control={control}
+          name="reminderLeadDays"
+          render={(field) => (
+            <SelectField {...fieldProps(field)} testID="reminder" className="grow basis-40" label={t('form.reminder')} options={leads} />
+          )}
+        />
+      </View>
+      <Controller
+        control={control}
+        name="autoPay"
+        render={({ field }) => (
+          <SwitchRow testID="auto-pay" label={t('form.autoPay')} hint={t('form.autoPayHint')} value={field.value} onChange={field.onChange} />
+        )}
+      />
+      <Controller
+        control={control}
+        name="trialEndDate"
+        render={(field) => (
+          <DateField {...fieldProps(field)} clearable testID="trial-end" label={t('form.trialEnd')} hint={t('form.trialHint')} today={today} />
+        )}
+      />
+      <FormTextField multiline control={control} name="note" testID="note" label={t('form.note')} />
+      <Controller
+        control={control}
+        name="files"
+        render={({ field }) => <AttachmentField value={field.value} onChange={field.onChange} existingCount={attached.length} />}
+      />
+    </>
+  )
+}

@@ -1,0 +1,33 @@
+import type { CalendarDate } from '@dueday/dates'
+import { CYCLES } from '@dueday/domain'
+import { useController } from 'react-hook-form'
+import { useTranslation } from 'react-i18next'
+import { View } from 'react-native'
+import { fieldProps } from '@/shared/lib/forms'
+import { DateField } from '@/shared/ui/date-field'
+import { FormTextField } from '@/shared/ui/form-text-field'
+import { SelectField } from '@/shared/ui/select-field'
+import type { FormControl } from '../model/form-schema'
+
+export function ScheduleFields({ control, today }: { control: FormControl; today: CalendarDate }) {
+  const { t } = useTranslation('bills')
+  const cycle = fieldProps(useController({ control, name: 'cycle' }))
+  const startDate = fieldProps(useController({ control, name: 'startDate' }))
+  return (
+    <>
+      <View className="flex-row flex-wrap items-start gap-x-3 gap-y-4">
+        <SelectField
+          {...cycle}
+          testID="cycle"
+          className="grow basis-40"
+          label={t('form.cycle')}
+          options={CYCLES.map((value) => ({ value, label: t(`cycle.${value}`) }))}
+        />
+        <DateField {...startDate} testID="start-date" className="grow basis-40" label={t('form.startDate')} today={today} />
+      </View>
+      {cycle.value === 'custom' && (
+        <FormTextField control={control} name="customDays" testID="custom-days" label={t('form.customDays')} inputMode="numeric" />
+      )}
+    </>
+  )
+}

@@ -1,0 +1,1 @@
+export { ExpensesScreen } from './ui/expenses-screen'

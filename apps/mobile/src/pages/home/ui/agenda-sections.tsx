@@ -1,0 +1,68 @@
+import { trialsEndingSoon, type Commitment, type Entry } from '@dueday/domain'
+import { router } from 'expo-router'
+import { useMemo, type ReactNode } from 'react'
+import { useTranslation } from 'react-i18next'
+import { useExpenses } from '@/entities/expense'
+import { setDueState, useTicks } from '@/features/pay-bill'
+import { useToday } from '@/shared/clock'
+import { Button } from '@/shared/ui/button'
+import { Card } from '@/shared/ui/card'
+import { Section } from '@/shared/ui/section'
+import { Text } from '@/shared/ui/text'
+import { agendaOf, SECTION_ROWS } from '../model/agenda'
+import { AgendaRow, TrialRow } from './agenda-row'
+
+export function AgendaSections({ commitments }: { commitments: Commitment[] }) {
+  const { t } = useTranslation('bills')
+  const today = useToday()
+  const expenses = useExpenses()
+  const agenda = useMemo(() => agendaOf(expenses, commitments, today), [expenses, commitments, today])
+  const trials = useMemo(() => trialsEndingSoon(commitments, today), [commitments, today])
+  const { shown, isTicked, tick } = useTicks(agenda)
+  const { overdue, next, paidToday } = shown
+
+  function row(entry: Entry) {
+    const key = `${entry.refId} ${entry.date}`
+    const toggle = () => setDueState(entry, entry.state === 'paid' ? 'due' : 'paid')
+    return <AgendaRow key={key} entry={entry} today={today} ticked={isTicked(key)} onTick={() => tick(key, toggle)} />
+  }
+
+  return (
+    <>
+      <Rows testID="overdue" title={t('home.overdue')} count={overdue.length} status="overdue">
+        {overdue.slice(0, SECTION_ROWS).map(row)}
+      </Rows>
+      <Rows testID="trials" title={t('home.trials')} count={trials.length} status="trial">
+        {trials.slice(0, SECTION_ROWS).map((trial) => (
+          <TrialRow key={trial.refId} trial={trial} today={today} />
+        ))}
+      </Rows>
+      <Section testID="up-next" title={t('home.next')} action={<SeeAll label={t('home.seeAll')} status="all" />}>
+        <Card rows>
+          {next.length > 0 ? next.map(row) : <Text className="py-3 text-muted">{t('home.nothingNext')}</Text>}
+        </Card>
+      </Section>
+      <Rows testID="paid-today" title={t('home.paidToday')} count={paidToday.length} status="all">
+        {paidToday.map(row)}
+      </Rows>
+    </>
+  )
+}
+
+type RowsProps = { title: string; count: number; status: string; children: ReactNode; testID: string }
+
+function Rows({ count, status, children, ...section }: RowsProps) {
+  const { t } = useTranslation('bills')
+  if (count === 0) return null
+  const more = count > SECTION_ROWS && <SeeAll label={t('home.seeAllCount', { count })} status={status} />
+  return (
+    <Section {...section} action={more}>
+      <Card rows>{children}</Card>
+    </Section>
+  )
+}
+
+function SeeAll({ label, status }: { label: string; status: string }) {
+  const handlePress = () => router.navigate({ pathname: '/expenses', params: { status } })
+  return <Button small variant="ghost" className="-mr-3" label={label} onPress={handlePress} />
+}
