@@ -30,7 +30,7 @@ export function SelectSheet<Value extends string | number>(props: Props<Value>) 
 }
 
 function Options<Value extends string | number>(props: Props<Value>) {
-  const { options, value, searchable, columns, onChange, onClose } = props
+  const { options, value, searchable, columns = 1, onChange, onClose } = props
   const { t } = useTranslation('common')
   const [search, setSearch] = useState('')
   const wanted = search.trim().toLowerCase()
@@ -58,7 +58,7 @@ function Options<Value extends string | number>(props: Props<Value>) {
           <OptionRow
             option={item}
             chosen={item.value === value}
-            inGrid={Boolean(columns)}
+            inGrid={columns > 1}
             onPress={() => handleChoose(item)}
           />
         )}

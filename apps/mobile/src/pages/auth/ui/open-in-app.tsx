@@ -1,2 +1,2 @@
 /** Only a browser has an app to offer. */
-export const OpenInApp = (_: { route: string }) => null
+export const OpenInApp = (_props: { route: string }) => null

@@ -3,7 +3,7 @@ import { showError } from '@/shared/lib/toasts'
 import { SelectSheet, type Choice } from '@/shared/ui/select-sheet'
 import { SettingRow } from './setting-row'
 
-type Props<Value> = Omit<ComponentProps<typeof SettingRow>, 'value' | 'onPress'> &
+type Props<Value> = Omit<ComponentProps<typeof SettingRow>, 'onPress'> &
   Omit<Choice<Value>, 'onChange'> & { onSave: (value: Value) => Promise<unknown> }
 
 /** Shows the new choice at once, and the old one again if saving fails. */
@@ -23,7 +23,7 @@ export function ChoiceRow<Value extends string | number>(props: Props<Value>) {
     <>
       <SettingRow
         {...row}
-        value={options.find((option) => option.value === shown)?.label}
+        subtitle={`${options.find((option) => option.value === shown)?.label} · ${row.subtitle}`}
         onPress={() => setOpen(true)}
       />
       <SelectSheet

@@ -24,7 +24,7 @@ export function ReminderSettings() {
   const { t } = useTranslation('account')
   const { reminderHour, timeZone } = useUser()
   const { status, request, openSettings } = useReminderPermission()
-  const hours = useMemo(hourOptions, [])
+  const hours = useMemo(() => hourOptions(), [])
 
   return (
     <Section title={t('settings.reminders')}>

@@ -27,7 +27,7 @@ export function TabBar({ mode, activeRoute, onSelect }: Props) {
   return (
     <View
       role="navigation"
-      className="absolute inset-x-1.5 flex-row items-center rounded-sheet bg-card p-1.5 shadow-raised min-[360px]:inset-x-3.5"
+      className="absolute inset-x-1.5 flex-row items-center rounded-sheet border border-card bg-card p-1.5 shadow-raised dark:border-border min-[360px]:inset-x-3.5"
       style={{ bottom }}
     >
       {tabs.slice(0, 2).map(button)}
