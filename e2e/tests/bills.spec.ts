@@ -12,7 +12,10 @@ test('acceptance 1: a new account opens on the empty Home', async ({ page, stand
   await expectAccessible(page)
 })
 
-test('acceptance 2: a monthly bill from 31 January keeps to the month’s end', async ({ page, standin }) => {
+test('acceptance 2: a monthly bill from 31 January keeps to the month’s end', async ({
+  page,
+  standin,
+}) => {
   await openApp(page, await standin.signUp())
   await fillNewBill(page, { name: 'Rent', amount: '5,000.00', 'start-date': '2027-01-31' })
   await expect(page.getByTestId('preview')).toContainText('Next due Jan 31, 2027')
@@ -22,11 +25,21 @@ test('acceptance 2: a monthly bill from 31 January keeps to the month’s end', 
   await expectAccessible(page)
 
   await listRows(page).click()
-  await expect(page.getByTestId('schedule').getByTestId(/^due-/)).toContainText(['Jan 31', 'Feb 28', 'Mar 31', 'Apr 30', 'May 31', 'Jun 30'])
+  await expect(page.getByTestId('schedule').getByTestId(/^due-/)).toContainText([
+    'Jan 31',
+    'Feb 28',
+    'Mar 31',
+    'Apr 30',
+    'May 31',
+    'Jun 30',
+  ])
   await expectAccessible(page)
 })
 
-test('acceptance 3: a trial that ends in 3 days alerts at 09:00 today and tomorrow', async ({ page, standin }) => {
+test('acceptance 3: a trial that ends in 3 days alerts at 09:00 today and tomorrow', async ({
+  page,
+  standin,
+}) => {
   const owner = await standin.signUp({ reminderHour: 9 })
   const alertTimes = async () =>
     (await owner.call('GET', '/notifications')).items
@@ -51,7 +64,10 @@ test('acceptance 3: a trial that ends in 3 days alerts at 09:00 today and tomorr
   await expect(page.getByTestId('inbox-screen').getByText(/trial.*ends/i)).toHaveCount(2)
 })
 
-test('acceptance 4: marking paid makes a record and moves on one cycle', async ({ page, standin }) => {
+test('acceptance 4: marking paid makes a record and moves on one cycle', async ({
+  page,
+  standin,
+}) => {
   const owner = await standin.signUp()
   const { id } = await addBill(owner)
   await openApp(page, owner, `/expense/${id}`)
@@ -63,7 +79,10 @@ test('acceptance 4: marking paid makes a record and moves on one cycle', async (
   expect(items).toMatchObject([{ dueDate: '2027-01-31', state: 'paid', amountMinor: 120_000 }])
 })
 
-test('a monthly bill takes a name, an amount and three taps, with its reminder on', async ({ page, standin }) => {
+test('a monthly bill takes a name, an amount and three taps, with its reminder on', async ({
+  page,
+  standin,
+}) => {
   const owner = await standin.signUp()
   await openApp(page, owner)
   await page.getByTestId('tab-add').tap()
@@ -75,7 +94,9 @@ test('a monthly bill takes a name, an amount and three taps, with its reminder o
   await page.getByTestId('save').tap()
 
   await expect(listRows(page)).toContainText(['$1.50'])
-  await expect.poll(() => expensesOf(owner)).toMatchObject([{ name: 'Phone', amountMinor: 150, cycle: 'monthly', reminderLeadDays: 3 }])
+  await expect
+    .poll(() => expensesOf(owner))
+    .toMatchObject([{ name: 'Phone', amountMinor: 150, cycle: 'monthly', reminderLeadDays: 3 }])
 })
 
 test('yen have no decimals and are never added to dollars', async ({ page, standin }) => {
@@ -96,7 +117,10 @@ test('yen have no decimals and are never added to dollars', async ({ page, stand
   await expect(page.getByTestId('month-JPY')).toContainText('¥1,500')
 })
 
-test('Home puts an unpaid date first, pays it in one tap and takes that back', async ({ page, standin }) => {
+test('Home puts an unpaid date first, pays it in one tap and takes that back', async ({
+  page,
+  standin,
+}) => {
   const owner = await standin.signUp()
   await openApp(page, owner)
   await fillNewBill(page, { name: 'Water', amount: '40', 'start-date': '2026-12-05' })
@@ -118,7 +142,12 @@ test('Home puts an unpaid date first, pays it in one tap and takes that back', a
 test('the list searches, filters and sorts', async ({ page, standin }) => {
   const owner = await standin.signUp()
   await addBill(owner)
-  await addBill(owner, { name: 'Électricité', category: 'utilities', amountMinor: 8640, startDate: '2027-01-20' })
+  await addBill(owner, {
+    name: 'Électricité',
+    category: 'utilities',
+    amountMinor: 8640,
+    startDate: '2027-01-20',
+  })
   await openApp(page, owner, '/expenses')
   // The list reuses its rows, so only their places tell the order.
   const names = () =>
@@ -138,7 +167,10 @@ test('the list searches, filters and sorts', async ({ page, standin }) => {
   await expect.poll(names).toEqual(['Rent'])
 })
 
-test('an edit returns to the list, and a deleted bill’s link says that it is gone', async ({ page, standin }) => {
+test('an edit returns to the list, and a deleted bill’s link says that it is gone', async ({
+  page,
+  standin,
+}) => {
   const owner = await standin.signUp()
   const { id } = await addBill(owner)
   await openApp(page, owner, '/expenses')

@@ -60,8 +60,6 @@ export const bills = {
   },
   home: {
     title: 'Home',
-    inbox: 'Inbox',
-    inboxUnread: 'Inbox, {{count}} unread',
     total: 'Due in {{month}}',
     paid: 'Paid',
     leftToPay: 'Left to pay',

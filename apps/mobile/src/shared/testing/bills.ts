@@ -1,4 +1,11 @@
-import { applyExpenseEdit, commitmentsOf, newExpense, type DueDateEdit, type Expense, type ExpenseFields } from '@dueday/domain'
+import {
+  applyExpenseEdit,
+  commitmentsOf,
+  newExpense,
+  type DueDateEdit,
+  type Expense,
+  type ExpenseFields,
+} from '@dueday/domain'
 
 export const TODAY = '2027-01-15'
 
@@ -29,5 +36,8 @@ export function marked(expense: Expense, dates: DueDateEdit[], on = TODAY): Expe
 }
 
 export function commitments(expenses: Expense[]) {
-  return commitmentsOf({ userId: 'owner', timeZone: 'UTC', expenses, splits: [], subscriptions: [] }, TODAY)
+  return commitmentsOf(
+    { userId: 'owner', timeZone: 'UTC', expenses, splits: [], subscriptions: [] },
+    TODAY,
+  )
 }

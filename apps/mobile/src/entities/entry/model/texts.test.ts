@@ -14,6 +14,9 @@ it.each([
 })
 
 it('words cycles and lead times', () => {
-  expect([1, 10].map((customDays) => cycleText({ cycle: 'custom', customDays }))).toEqual(['Every day', 'Every 10 days'])
+  expect([1, 10].map((customDays) => cycleText({ cycle: 'custom', customDays }))).toEqual([
+    'Every day',
+    'Every 10 days',
+  ])
   expect([0, 1, 3].map(leadText)).toEqual(['On the day', '1 day before', '3 days before'])
 })

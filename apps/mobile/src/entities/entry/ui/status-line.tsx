@@ -8,7 +8,13 @@ export function StatusLine({ text, tone, details = [] }: Props) {
   const rest = details.filter(Boolean).map((detail) => ` · ${detail}`)
   return (
     <Text variant="muted">
-      {tone ? <Text variant="label" className={TONES[tone].text}>{text}</Text> : text}
+      {tone ? (
+        <Text variant="label" className={TONES[tone].text}>
+          {text}
+        </Text>
+      ) : (
+        text
+      )}
       {rest.join('')}
     </Text>
   )

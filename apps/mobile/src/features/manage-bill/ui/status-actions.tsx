@@ -58,7 +58,13 @@ export function StoppedNotice(bill: Props) {
       title={t(`status.${status}`)}
       message={t(`manage.stopped.${status}`)}
     >
-      <Button small testID="resume" icon="play" label={t('manage.resume')} onPress={() => changeStatus(bill, 'active')} />
+      <Button
+        small
+        testID="resume"
+        icon="play"
+        label={t('manage.resume')}
+        onPress={() => changeStatus(bill, 'active')}
+      />
     </Notice>
   )
 }

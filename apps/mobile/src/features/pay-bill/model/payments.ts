@@ -17,14 +17,21 @@ function write({ source, refId }: Payable, edit: DueDateEdit) {
 }
 
 /** Pays, skips or reopens one date, and offers to put it back as it was. */
-export async function setDueState(due: Payable, state: PaymentState, amountMinor = due.amountMinor) {
+export async function setDueState(
+  due: Payable,
+  state: PaymentState,
+  amountMinor = due.amountMinor,
+) {
   const dueDate = due.date
   // Only a changed amount is written, or an unpaid date would stop following the price.
   const amount = (value: number) => amountMinor !== due.amountMinor && { amountMinor: value }
   await write(due, { dueDate, state, ...amount(amountMinor) })
-  showToast(t(`bills:pay.done.${state}`, { name: due.name, date: dates.format(dueDate, 'short') }), {
-    onUndo: () => write(due, { dueDate, state: due.state, ...amount(due.amountMinor) }),
-  })
+  showToast(
+    t(`bills:pay.done.${state}`, { name: due.name, date: dates.format(dueDate, 'short') }),
+    {
+      onUndo: () => write(due, { dueDate, state: due.state, ...amount(due.amountMinor) }),
+    },
+  )
 }
 
 export async function correctAmount(due: Payable, amountMinor: number) {
@@ -36,7 +43,10 @@ export async function correctAmount(due: Payable, amountMinor: number) {
 }
 
 function markAll(id: string, backlog: DueDate[], state: PaymentState) {
-  return markDueDates(id, backlog.map(({ date }) => ({ dueDate: date, state })))
+  return markDueDates(
+    id,
+    backlog.map(({ date }) => ({ dueDate: date, state })),
+  )
 }
 
 export async function settleBacklog(id: string, backlog: DueDate[]) {

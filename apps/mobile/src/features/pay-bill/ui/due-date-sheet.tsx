@@ -66,7 +66,12 @@ export function DueDateSheet({ expense, due, onClose }: Props) {
           />
         )}
         {due.state === 'due' ? (
-          <Button testID="due-skip" variant="ghost" label={t('pay.skip')} onPress={() => handleMark('skipped')} />
+          <Button
+            testID="due-skip"
+            variant="ghost"
+            label={t('pay.skip')}
+            onPress={() => handleMark('skipped')}
+          />
         ) : (
           <Button
             testID="due-reopen"

@@ -40,7 +40,14 @@ function ExpenseDetail({ expense }: { expense: Expense }) {
       title={t('detail.title')}
       backTo="/expenses"
       actions={
-        <Button small testID="edit" variant="ghost" icon="pencil" label={t('detail.edit')} onPress={() => router.push(`/expense/${id}/edit`)} />
+        <Button
+          small
+          testID="edit"
+          variant="ghost"
+          icon="pencil"
+          label={t('detail.edit')}
+          onPress={() => router.push(`/expense/${id}/edit`)}
+        />
       }
       footer={upcoming[0] && <MarkPaidButton expense={expense} next={upcoming[0]} />}
     >
@@ -56,7 +63,9 @@ function ExpenseDetail({ expense }: { expense: Expense }) {
         <StatusActions id={id} name={name} status={fields.status} />
         <DeleteBillButton id={id} name={name} />
       </View>
-      {chosen ? <DueDateSheet expense={expense} due={chosen} onClose={() => setChosenDate(undefined)} /> : null}
+      {chosen ? (
+        <DueDateSheet expense={expense} due={chosen} onClose={() => setChosenDate(undefined)} />
+      ) : null}
     </StackScreen>
   )
 }

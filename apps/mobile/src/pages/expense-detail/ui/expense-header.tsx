@@ -25,12 +25,18 @@ export function ExpenseHeader({ fields, today }: { fields: ExpenseFields; today:
       </View>
       <View>
         <MoneyFigure testID="expense-amount" amountMinor={amountMinor} currency={currency} />
-        <Text className="text-muted">{fields.cycle === 'monthly' ? cycle : t('detail.monthly', { cycle, amount })}</Text>
+        <Text className="text-muted">
+          {fields.cycle === 'monthly' ? cycle : t('detail.monthly', { cycle, amount })}
+        </Text>
       </View>
       {trialEnd || autoPay ? (
         <View className="flex-row flex-wrap gap-2">
           {trialEnd ? (
-            <Badge tone="warning" icon="hourglass-outline" label={t('detail.trialUntil', { date: dayText(trialEnd, today) })} />
+            <Badge
+              tone="warning"
+              icon="hourglass-outline"
+              label={t('detail.trialUntil', { date: dayText(trialEnd, today) })}
+            />
           ) : null}
           {autoPay && <Badge tone="primary" icon="sync" label={t('form.autoPay')} />}
         </View>

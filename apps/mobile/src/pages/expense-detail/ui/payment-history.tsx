@@ -34,7 +34,13 @@ export function PaymentHistory({ expense, today, onChoose }: Props) {
           <DueDateRow key={due.date} due={due} subtitle={status(due)} onChoose={onChoose} />
         ))}
         {settled.length > count && (
-          <Button small testID="show-earlier" variant="ghost" label={t('detail.earlier')} onPress={() => setCount(count + MORE_ROWS)} />
+          <Button
+            small
+            testID="show-earlier"
+            variant="ghost"
+            label={t('detail.earlier')}
+            onPress={() => setCount(count + MORE_ROWS)}
+          />
         )}
       </Card>
     </Section>

@@ -19,7 +19,12 @@ export function Schedule({ upcoming, today, onChoose }: Props) {
           <DueDateRow
             key={due.date}
             due={due}
-            subtitle={<StatusLine tone={dueTone(due.date, today)} text={dueText(due.date, today, { named: false })} />}
+            subtitle={
+              <StatusLine
+                tone={dueTone(due.date, today)}
+                text={dueText(due.date, today, { named: false })}
+              />
+            }
             onChoose={onChoose}
           />
         ))}

@@ -20,7 +20,13 @@ export interface FormValues extends Omit<FormFields, keyof Typed | 'amountMinor'
 
 export type FormControl = Control<FormValues, unknown, FormFields>
 
-export function valuesOf({ amountMinor, customDays, trialEndDate, note, ...same }: FormFields): FormValues {
+export function valuesOf({
+  amountMinor,
+  customDays,
+  trialEndDate,
+  note,
+  ...same
+}: FormFields): FormValues {
   return {
     ...same,
     amount: money.input(amountMinor, same.currency),

@@ -2,7 +2,12 @@ import { addDays, type LocalTime } from '@dueday/dates'
 import { expenseDueAlerts, expenseTrialAlerts, type Expense } from '@dueday/domain'
 
 /** The day of the first alert that saving `draft` now would bring. None is sent twice. */
-export function nextReminderDay(draft: Expense, now: LocalTime, reminderHour: number, sentKeys: Set<string>) {
+export function nextReminderDay(
+  draft: Expense,
+  now: LocalTime,
+  reminderHour: number,
+  sentKeys: Set<string>,
+) {
   const today = now.date
   const window = { today, remindFrom: now.hour < reminderHour ? today : addDays(today, 1) }
   const days = expenseTrialAlerts(draft, window)

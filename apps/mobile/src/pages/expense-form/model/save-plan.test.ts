@@ -25,7 +25,13 @@ describe('a new bill that began earlier', () => {
 })
 
 describe('an edit', () => {
-  const repriced = (addedOn) => planSave({ expense: bill(FIFTH, addedOn), fields: FIFTH }, { ...FIFTH, amountMinor: 5 }, null, TODAY)
+  const repriced = (addedOn) =>
+    planSave(
+      { expense: bill(FIFTH, addedOn), fields: FIFTH },
+      { ...FIFTH, amountMinor: 5 },
+      null,
+      TODAY,
+    )
 
   it('on the day of adding mends past dates too', () => {
     const { correction, draft } = repriced(TODAY)
@@ -40,8 +46,18 @@ describe('an edit', () => {
   })
 
   it('does not send back a field that another device changed meanwhile', () => {
-    const renamed = applyExpenseEdit('Rent', bill(), { kind: 'change', fields: { name: 'Flat' } }, { at: Date.parse(TODAY) + 1, on: TODAY })
-    const { changes, draft } = planSave({ expense: renamed, fields: RENT }, { ...RENT, note: 'By transfer' }, null, TODAY)
+    const renamed = applyExpenseEdit(
+      'Rent',
+      bill(),
+      { kind: 'change', fields: { name: 'Flat' } },
+      { at: Date.parse(TODAY) + 1, on: TODAY },
+    )
+    const { changes, draft } = planSave(
+      { expense: renamed, fields: RENT },
+      { ...RENT, note: 'By transfer' },
+      null,
+      TODAY,
+    )
     expect(changes).toEqual({ note: 'By transfer' })
     expect(draft.name).toBe('Flat')
   })

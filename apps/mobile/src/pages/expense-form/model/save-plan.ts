@@ -29,7 +29,9 @@ export interface SavePlan {
 
 function changedFields(before: FormFields, after: FormFields): Partial<FormFields> {
   const entries = Object.entries(after)
-  return Object.fromEntries(entries.filter(([key, value]) => value !== before[key as keyof FormFields]))
+  return Object.fromEntries(
+    entries.filter(([key, value]) => value !== before[key as keyof FormFields]),
+  )
 }
 
 function earlierDate(draft: Expense, today: CalendarDate): DueDate | undefined {
@@ -49,11 +51,13 @@ export function planSave(
   const changes = original ? changedFields(original.fields, fields) : {}
   const base = original?.expense ?? newExpense('', { ...fields, status: 'active' }, stamp)
   const correction = base.addedOn === today
-  const changed = applyExpenseEdit(base.id, base, { kind: 'change', fields: changes, correction }, stamp) ?? base
+  const changed =
+    applyExpenseEdit(base.id, base, { kind: 'change', fields: changes, correction }, stamp) ?? base
 
   const asked = earlierDate(changed, today)
   const state = earlierPaid ? 'paid' : 'due'
-  const marks: DueDateEdit[] = asked && earlierPaid !== null && asked.state !== state ? [{ dueDate: asked.date, state }] : []
+  const marks: DueDateEdit[] =
+    asked && earlierPaid !== null && asked.state !== state ? [{ dueDate: asked.date, state }] : []
   const draft = applyExpenseEdit(base.id, changed, { kind: 'mark', dates: marks }, stamp) ?? changed
   return { changes, correction, earlier: earlierDate(draft, today), marks, draft }
 }

@@ -17,15 +17,23 @@ export type Saved = { id: Expense['id']; fields: FormFields }
  * Saves in steps and remembers how far it came, so that trying again after a failure (a file that
  * would not upload, say) never adds the bill twice.
  */
-export function useSaveExpense(form: UseFormReturn<FormValues, unknown, FormFields>, opened?: Saved) {
+export function useSaveExpense(
+  form: UseFormReturn<FormValues, unknown, FormFields>,
+  opened?: Saved,
+) {
   const today = useToday()
   const permission = useReminderPermission()
   const [saved, setSaved] = useState(opened)
-  const expense = useExpense(saved?.id ?? '')
+  const expense = useExpense(saved?.id)
   const original = saved && expense ? { expense, fields: saved.fields } : undefined
 
   async function saveRecord(fields: FormFields) {
-    const { changes, correction, marks } = planSave(original, fields, form.getValues('earlierPaid'), today)
+    const { changes, correction, marks } = planSave(
+      original,
+      fields,
+      form.getValues('earlierPaid'),
+      today,
+    )
     const id = original?.expense.id ?? (await createExpense({ ...fields, status: 'active' }))
     if (Object.keys(changes).length > 0) await editExpense(id, changes, { correction })
     setSaved({ id, fields })
@@ -43,7 +51,10 @@ export function useSaveExpense(form: UseFormReturn<FormValues, unknown, FormFiel
       if (files.length > 0) await uploadAttachments(id, files)
       return true
     } catch (error) {
-      if (id) form.setError('root', { message: t('bills:form.filesFailed', { reason: errorMessage(error) }) })
+      if (id)
+        form.setError('root', {
+          message: t('bills:form.filesFailed', { reason: errorMessage(error) }),
+        })
       else applyFieldErrors(form, error, { amountMinor: 'amount' })
       return false
     }

@@ -18,10 +18,16 @@ export function AmountField({ control, original }: { control: FormControl; origi
   const { t } = useTranslation('bills')
   const today = useToday()
   const amount = fieldProps(useController({ control, name: 'amount' }))
-  const { value: currency, onChange } = useController({ control, name: 'currency', rules: { deps: amount.error ? 'amount' : undefined } }).field
+  const { value: currency, onChange } = useController({
+    control,
+    name: 'currency',
+    rules: { deps: amount.error ? 'amount' : undefined },
+  }).field
   const reading = readAmount(amount.value, currency)
   const isRepriced =
-    original && reading.ok && (reading.amountMinor !== original.fields.amountMinor || currency !== original.fields.currency)
+    original &&
+    reading.ok &&
+    (reading.amountMinor !== original.fields.amountMinor || currency !== original.fields.currency)
 
   return (
     <>
@@ -37,7 +43,13 @@ export function AmountField({ control, original }: { control: FormControl; origi
           {t('form.priceFromToday')}
         </Text>
       )}
-      {isRepriced && <NewSharesPreview expenseId={original.expense.id} amountMinor={reading.amountMinor} currency={currency} />}
+      {isRepriced && (
+        <NewSharesPreview
+          expenseId={original.expense.id}
+          amountMinor={reading.amountMinor}
+          currency={currency}
+        />
+      )}
     </>
   )
 }

@@ -12,7 +12,13 @@ import { Button } from '@/shared/ui/button'
 import { FormError } from '@/shared/ui/form-error'
 import { StackScreen } from '@/shared/ui/stack-screen'
 import { useLeaveGuard } from '@/shared/ui/use-leave-guard'
-import { blankValues, formSchema, valuesOf, type FormFields, type FormValues } from '../model/form-schema'
+import {
+  blankValues,
+  formSchema,
+  valuesOf,
+  type FormFields,
+  type FormValues,
+} from '../model/form-schema'
 import { useSaveExpense, type Saved } from '../model/use-save-expense'
 import { AmountField } from './amount-field'
 import { NameField } from './name-field'
@@ -24,8 +30,13 @@ export function ExpenseForm({ opened }: { opened?: Saved }) {
   const { t } = useTranslation('bills')
   const today = useToday()
   const { defaultCurrency } = useUser()
-  const [defaultValues] = useState(() => (opened ? valuesOf(opened.fields) : blankValues(today, defaultCurrency)))
-  const form = useForm<FormValues, unknown, FormFields>({ resolver: zodResolver(formSchema), defaultValues })
+  const [defaultValues] = useState(() =>
+    opened ? valuesOf(opened.fields) : blankValues(today, defaultCurrency),
+  )
+  const form = useForm<FormValues, unknown, FormFields>({
+    resolver: zodResolver(formSchema),
+    defaultValues,
+  })
   const { control, formState } = form
   const { original, save } = useSaveExpense(form, opened)
   const { leaveSheet, allowLeave } = useLeaveGuard(formState.isDirty)
@@ -46,7 +57,12 @@ export function ExpenseForm({ opened }: { opened?: Saved }) {
       footer={
         <>
           <FormError control={control} />
-          <Button testID="save" label={t('form.save')} busy={formState.isSubmitting} onPress={() => handleSave()} />
+          <Button
+            testID="save"
+            label={t('form.save')}
+            busy={formState.isSubmitting}
+            onPress={() => handleSave()}
+          />
         </>
       }
     >
@@ -57,7 +73,9 @@ export function ExpenseForm({ opened }: { opened?: Saved }) {
         <SchedulePreview control={control} original={original} today={today} />
         <OptionalFields control={control} expenseId={original?.expense.id} today={today} />
       </View>
-      {opened && <DeleteBillButton id={opened.id} name={opened.fields.name} onDeleted={allowLeave} />}
+      {opened && (
+        <DeleteBillButton id={opened.id} name={opened.fields.name} onDeleted={allowLeave} />
+      )}
       {leaveSheet}
     </StackScreen>
   )

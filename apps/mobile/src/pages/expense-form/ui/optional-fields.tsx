@@ -22,7 +22,12 @@ export function OptionalFields({ control, expenseId, today }: Props) {
   const { t } = useTranslation('bills')
   const categories = useCategoryOptions()
   const attached = useRecords('attachment').filter((file) => file.expenseId === expenseId)
-  const leads = LEAD_DAYS.map((value) => ({ value, get label() { return leadText(value) } }))
+  const leads = LEAD_DAYS.map((value) => ({
+    value,
+    get label() {
+      return leadText(value)
+    },
+  }))
   return (
     <>
       <View className="flex-row flex-wrap items-start gap-x-3 gap-y-4">
@@ -30,14 +35,26 @@ export function OptionalFields({ control, expenseId, today }: Props) {
           control={control}
           name="category"
           render={(field) => (
-            <SelectField {...fieldProps(field)} testID="category" className="grow basis-40" label={t('form.category')} options={categories} />
+            <SelectField
+              {...fieldProps(field)}
+              testID="category"
+              className="grow basis-40"
+              label={t('form.category')}
+              options={categories}
+            />
           )}
         />
         <Controller
           control={control}
           name="reminderLeadDays"
           render={(field) => (
-            <SelectField {...fieldProps(field)} testID="reminder" className="grow basis-40" label={t('form.reminder')} options={leads} />
+            <SelectField
+              {...fieldProps(field)}
+              testID="reminder"
+              className="grow basis-40"
+              label={t('form.reminder')}
+              options={leads}
+            />
           )}
         />
       </View>
@@ -45,21 +62,40 @@ export function OptionalFields({ control, expenseId, today }: Props) {
         control={control}
         name="autoPay"
         render={({ field }) => (
-          <SwitchRow testID="auto-pay" label={t('form.autoPay')} hint={t('form.autoPayHint')} value={field.value} onChange={field.onChange} />
+          <SwitchRow
+            testID="auto-pay"
+            label={t('form.autoPay')}
+            hint={t('form.autoPayHint')}
+            value={field.value}
+            onChange={field.onChange}
+          />
         )}
       />
       <Controller
         control={control}
         name="trialEndDate"
         render={(field) => (
-          <DateField {...fieldProps(field)} clearable testID="trial-end" label={t('form.trialEnd')} hint={t('form.trialHint')} today={today} />
+          <DateField
+            {...fieldProps(field)}
+            clearable
+            testID="trial-end"
+            label={t('form.trialEnd')}
+            hint={t('form.trialHint')}
+            today={today}
+          />
         )}
       />
       <FormTextField multiline control={control} name="note" testID="note" label={t('form.note')} />
       <Controller
         control={control}
         name="files"
-        render={({ field }) => <AttachmentField value={field.value} onChange={field.onChange} existingCount={attached.length} />}
+        render={({ field }) => (
+          <AttachmentField
+            value={field.value}
+            onChange={field.onChange}
+            existingCount={attached.length}
+          />
+        )}
       />
     </>
   )

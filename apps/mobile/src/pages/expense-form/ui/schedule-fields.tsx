@@ -23,10 +23,22 @@ export function ScheduleFields({ control, today }: { control: FormControl; today
           label={t('form.cycle')}
           options={CYCLES.map((value) => ({ value, label: t(`cycle.${value}`) }))}
         />
-        <DateField {...startDate} testID="start-date" className="grow basis-40" label={t('form.startDate')} today={today} />
+        <DateField
+          {...startDate}
+          testID="start-date"
+          className="grow basis-40"
+          label={t('form.startDate')}
+          today={today}
+        />
       </View>
       {cycle.value === 'custom' && (
-        <FormTextField control={control} name="customDays" testID="custom-days" label={t('form.customDays')} inputMode="numeric" />
+        <FormTextField
+          control={control}
+          name="customDays"
+          testID="custom-days"
+          label={t('form.customDays')}
+          inputMode="numeric"
+        />
       )}
     </>
   )

@@ -34,7 +34,12 @@ export function SchedulePreview({ control, original, today }: Props) {
     ...blankValues(today, defaultCurrency),
     name: '-',
     amount: '1',
-    cycle, customDays, startDate, trialEndDate, reminderLeadDays, autoPay,
+    cycle,
+    customDays,
+    startDate,
+    trialEndDate,
+    reminderLeadDays,
+    autoPay,
   })
   if (!fields) return null
 
@@ -64,8 +69,19 @@ export function SchedulePreview({ control, original, today }: Props) {
         testID="preview"
         tone={late ? 'warning' : 'primary'}
         icon="calendar"
-        title={next ? t(late ? 'form.overdueSince' : 'form.nextDue', { date: dates.format(next.date) }) : t('form.nothingDue')}
-        message={reminder ? t('form.nextReminderOn', { date: dayText(reminder, today), time: dates.hour(reminderHour) }) : t('form.noReminder')}
+        title={
+          next
+            ? t(late ? 'form.overdueSince' : 'form.nextDue', { date: dates.format(next.date) })
+            : t('form.nothingDue')
+        }
+        message={
+          reminder
+            ? t('form.nextReminderOn', {
+                date: dayText(reminder, today),
+                time: dates.hour(reminderHour),
+              })
+            : t('form.noReminder')
+        }
       />
     </View>
   )

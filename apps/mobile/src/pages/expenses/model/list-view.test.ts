@@ -3,8 +3,22 @@ import { filterCommitments, NO_FILTERS, sortCommitments } from './list-view'
 
 const ALL = commitments([
   bill({ name: 'Rent' }),
-  bill({ name: 'Électricité de Łódź', category: 'utilities', amountMinor: 8640, startDate: '2027-01-10' }, '2027-01-01'),
-  bill({ name: 'anime', category: 'media', amountMinor: 900_000, currency: 'JPY', trialEndDate: '2027-02-02' }),
+  bill(
+    {
+      name: 'Électricité de Łódź',
+      category: 'utilities',
+      amountMinor: 8640,
+      startDate: '2027-01-10',
+    },
+    '2027-01-01',
+  ),
+  bill({
+    name: 'anime',
+    category: 'media',
+    amountMinor: 900_000,
+    currency: 'JPY',
+    trialEndDate: '2027-02-02',
+  }),
   bill({ name: 'Fußball', category: 'media', amountMinor: 2000, status: 'paused' }),
 ])
 const names = (items) => items.map(({ name }) => name.split(' ')[0])

@@ -20,7 +20,11 @@ export const ExpenseCard = memo(function ExpenseCard({ item, today }: Props) {
         leading={<CategoryIcon category={item.category} />}
         subtitle={
           next ? (
-            <StatusLine tone={dueTone(next.date, today)} text={dueText(next.date, today)} details={[statusText || kind]} />
+            <StatusLine
+              tone={dueTone(next.date, today)}
+              text={dueText(next.date, today)}
+              details={[statusText || kind]}
+            />
           ) : (
             <StatusLine text={statusText || t('due.none')} details={[kind]} />
           )

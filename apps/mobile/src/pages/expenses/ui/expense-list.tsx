@@ -13,7 +13,11 @@ import { usePullToRefresh } from '@/shared/ui/use-pull-to-refresh'
 import { filterCommitments, NO_FILTERS, sortCommitments, type ListView } from '../model/list-view'
 import { ExpenseCard } from './expense-card'
 
-type Props = { commitments: Commitment[]; view: ListView; onChange: (patch: Partial<ListView>) => void }
+type Props = {
+  commitments: Commitment[]
+  view: ListView
+  onChange: (patch: Partial<ListView>) => void
+}
 
 export function ExpenseList({ commitments, view, onChange }: Props) {
   const { t } = useTranslation('bills')
@@ -44,12 +48,23 @@ export function ExpenseList({ commitments, view, onChange }: Props) {
       contentContainerStyle={{ paddingBottom: useTabBarInset() }}
       ListHeaderComponent={
         <Text testID="expense-count" variant="muted" role="status" className="px-4 pb-1 pt-2">
-          {shown.length === count ? t('list.count', { count }) : t('list.countOf', { shown: shown.length, count })}
+          {shown.length === count
+            ? t('list.count', { count })
+            : t('list.countOf', { shown: shown.length, count })}
         </Text>
       }
       ListEmptyComponent={
-        <EmptyState testID="no-match" icon="search" title={t('list.noMatch')} message={t('list.noMatchHint')}>
-          <Button variant="secondary" label={t('list.clear')} onPress={() => onChange(NO_FILTERS)} />
+        <EmptyState
+          testID="no-match"
+          icon="search"
+          title={t('list.noMatch')}
+          message={t('list.noMatchHint')}
+        >
+          <Button
+            variant="secondary"
+            label={t('list.clear')}
+            onPress={() => onChange(NO_FILTERS)}
+          />
         </EmptyState>
       }
     />

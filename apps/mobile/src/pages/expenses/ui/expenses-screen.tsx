@@ -1,7 +1,6 @@
 import { useTranslation } from 'react-i18next'
 import { ScrollView } from 'react-native'
-import { FirstBill, useCommitments } from '@/entities/entry'
-import { StoreGate } from '@/shared/ui/store-gate'
+import { FirstBill, StoreGate, useCommitments } from '@/entities/entry'
 import { TabScreen, useTabBarInset } from '@/shared/ui/tab-screen'
 import { useListView } from '../model/use-list-view'
 import { ExpenseList } from './expense-list'
@@ -16,7 +15,10 @@ export function ExpensesScreen() {
     <TabScreen testID="expenses-screen" title={t('list.title')} scroll={false}>
       <StoreGate>
         {commitments.length === 0 ? (
-          <ScrollView contentContainerClassName="grow px-4" contentContainerStyle={{ paddingBottom }}>
+          <ScrollView
+            contentContainerClassName="grow px-4"
+            contentContainerStyle={{ paddingBottom }}
+          >
             <FirstBill testID="expenses-empty" />
           </ScrollView>
         ) : (

@@ -16,7 +16,12 @@ export function ListControls({ view, onChange }: Props) {
   return (
     <View className="gap-1.5">
       <View className="px-4">
-        <SearchField testID="search" label={t('list.search')} value={view.search} onChange={(search) => onChange({ search })} />
+        <SearchField
+          testID="search"
+          label={t('list.search')}
+          value={view.search}
+          onChange={(search) => onChange({ search })}
+        />
       </View>
       <ScrollView
         horizontal

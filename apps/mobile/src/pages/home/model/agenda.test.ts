@@ -5,7 +5,9 @@ const agenda = (expenses) => agendaOf(expenses, commitments(expenses), TODAY)
 const lines = (entries) => entries.map(({ name, date }) => `${name} ${date}`)
 
 it('lists overdue bills apart, oldest first, without using up the next five', () => {
-  const coming = [21, 15, 20, 16, 19, 18].map((day) => bill({ name: `Day ${day}`, startDate: `2027-01-${day}` }))
+  const coming = [21, 15, 20, 16, 19, 18].map((day) =>
+    bill({ name: `Day ${day}`, startDate: `2027-01-${day}` }),
+  )
   const late = [
     bill({ name: 'Water', startDate: '2027-01-14' }, '2027-01-01'),
     bill({ name: 'Gym', startDate: '2026-12-02' }, '2026-12-01'),
@@ -29,6 +31,10 @@ it('keeps what was paid today at hand, with the amount that was paid', () => {
 
 it('counts neither a skip nor an earlier day’s payment as paid today', () => {
   const skipped = marked(bill(), [{ dueDate: '2027-01-31', state: 'skipped' }])
-  const earlier = marked(bill({ name: 'Gym' }, '2027-01-01'), [{ dueDate: '2027-01-31', state: 'paid' }], '2027-01-14')
+  const earlier = marked(
+    bill({ name: 'Gym' }, '2027-01-01'),
+    [{ dueDate: '2027-01-31', state: 'paid' }],
+    '2027-01-14',
+  )
   expect(agenda([skipped, earlier]).paidToday).toEqual([])
 })

@@ -33,7 +33,11 @@ function paidToday(expenses: Expense[], commitments: Commitment[], today: Calend
 }
 
 /** Each bill, share and subscription appears by its earliest open date. */
-export function agendaOf(expenses: Expense[], commitments: Commitment[], today: CalendarDate): Agenda {
+export function agendaOf(
+  expenses: Expense[],
+  commitments: Commitment[],
+  today: CalendarDate,
+): Agenda {
   const open = [...commitments].sort(byNextDue).flatMap(({ next }) => next ?? [])
   const overdue = open.filter((entry) => isOverdue(entry, today))
   return {

@@ -24,7 +24,9 @@ export function summarise(totals: MonthTotals, defaultCurrency: string) {
     }
   }
   const currencies = totals.total.map(({ currency }) => currency)
-  const main = currencies.includes(defaultCurrency) ? defaultCurrency : (currencies[0] ?? defaultCurrency)
+  const main = currencies.includes(defaultCurrency)
+    ? defaultCurrency
+    : (currencies[0] ?? defaultCurrency)
   return {
     main: summaryOf(main),
     others: currencies.filter((currency) => currency !== main).map(summaryOf),

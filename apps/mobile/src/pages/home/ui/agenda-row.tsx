@@ -3,7 +3,15 @@ import type { Category, Commitment, Entry } from '@dueday/domain'
 import { useTranslation } from 'react-i18next'
 import { View } from 'react-native'
 import { CategoryIcon } from '@/entities/category'
-import { cycleText, dayText, dueText, dueTone, EntryRow, isOverdue, StatusLine } from '@/entities/entry'
+import {
+  cycleText,
+  dayText,
+  dueText,
+  dueTone,
+  EntryRow,
+  isOverdue,
+  StatusLine,
+} from '@/entities/entry'
 import { PaidTick } from '@/features/pay-bill'
 import { Icon } from '@/shared/ui/icon'
 
@@ -29,9 +37,16 @@ export function AgendaRow({ entry, today, ticked, onTick }: Props) {
       leading={leading(entry.category)}
       subtitle={
         paid ? (
-          <StatusLine tone="success" text={t('entry.paidFor', { date: dayText(entry.date, today) })} />
+          <StatusLine
+            tone="success"
+            text={t('entry.paidFor', { date: dayText(entry.date, today) })}
+          />
         ) : (
-          <StatusLine tone={dueTone(entry.date, today)} text={dueText(entry.date, today)} details={details} />
+          <StatusLine
+            tone={dueTone(entry.date, today)}
+            text={dueText(entry.date, today)}
+            details={details}
+          />
         )
       }
       action={
@@ -54,7 +69,13 @@ export function TrialRow({ trial, today }: { trial: Commitment; today: CalendarD
     <EntryRow
       entry={trial}
       leading={leading(trial.category)}
-      subtitle={<StatusLine tone="warning" text={t('entry.trialEnds', { count })} details={[cycleText(trial)]} />}
+      subtitle={
+        <StatusLine
+          tone="warning"
+          text={t('entry.trialEnds', { count })}
+          details={[cycleText(trial)]}
+        />
+      }
     />
   )
 }

@@ -16,7 +16,10 @@ export function AgendaSections({ commitments }: { commitments: Commitment[] }) {
   const { t } = useTranslation('bills')
   const today = useToday()
   const expenses = useExpenses()
-  const agenda = useMemo(() => agendaOf(expenses, commitments, today), [expenses, commitments, today])
+  const agenda = useMemo(
+    () => agendaOf(expenses, commitments, today),
+    [expenses, commitments, today],
+  )
   const trials = useMemo(() => trialsEndingSoon(commitments, today), [commitments, today])
   const { shown, isTicked, tick } = useTicks(agenda)
   const { overdue, next, paidToday } = shown
@@ -24,7 +27,15 @@ export function AgendaSections({ commitments }: { commitments: Commitment[] }) {
   function row(entry: Entry) {
     const key = `${entry.refId} ${entry.date}`
     const toggle = () => setDueState(entry, entry.state === 'paid' ? 'due' : 'paid')
-    return <AgendaRow key={key} entry={entry} today={today} ticked={isTicked(key)} onTick={() => tick(key, toggle)} />
+    return (
+      <AgendaRow
+        key={key}
+        entry={entry}
+        today={today}
+        ticked={isTicked(key)}
+        onTick={() => tick(key, toggle)}
+      />
+    )
   }
 
   return (
@@ -37,9 +48,17 @@ export function AgendaSections({ commitments }: { commitments: Commitment[] }) {
           <TrialRow key={trial.refId} trial={trial} today={today} />
         ))}
       </Rows>
-      <Section testID="up-next" title={t('home.next')} action={<SeeAll label={t('home.seeAll')} status="all" />}>
+      <Section
+        testID="up-next"
+        title={t('home.next')}
+        action={<SeeAll label={t('home.seeAll')} status="all" />}
+      >
         <Card rows>
-          {next.length > 0 ? next.map(row) : <Text className="py-3 text-muted">{t('home.nothingNext')}</Text>}
+          {next.length > 0 ? (
+            next.map(row)
+          ) : (
+            <Text className="py-3 text-muted">{t('home.nothingNext')}</Text>
+          )}
         </Card>
       </Section>
       <Rows testID="paid-today" title={t('home.paidToday')} count={paidToday.length} status="all">
@@ -49,12 +68,20 @@ export function AgendaSections({ commitments }: { commitments: Commitment[] }) {
   )
 }
 
-type RowsProps = { title: string; count: number; status: string; children: ReactNode; testID: string }
+type RowsProps = {
+  title: string
+  count: number
+  status: string
+  children: ReactNode
+  testID: string
+}
 
 function Rows({ count, status, children, ...section }: RowsProps) {
   const { t } = useTranslation('bills')
   if (count === 0) return null
-  const more = count > SECTION_ROWS && <SeeAll label={t('home.seeAllCount', { count })} status={status} />
+  const more = count > SECTION_ROWS && (
+    <SeeAll label={t('home.seeAllCount', { count })} status={status} />
+  )
   return (
     <Section {...section} action={more}>
       <Card rows>{children}</Card>

@@ -1,21 +1,26 @@
 import { useTranslation } from 'react-i18next'
-import { FirstBill, useCommitments } from '@/entities/entry'
+import { FirstBill, StoreGate, useCommitments } from '@/entities/entry'
+import { VerifyEmailOffer } from '@/features/verify-email'
 import { syncNow } from '@/shared/store'
-import { StoreGate } from '@/shared/ui/store-gate'
 import { TabScreen } from '@/shared/ui/tab-screen'
 import { BudgetBar } from '@/widgets/budget-bar'
 import { DeletionNotice } from '@/widgets/deletion-notice'
+import { InboxButton } from '@/widgets/inbox-button'
 import { PastDueCards } from '@/widgets/past-due'
 import { SplitsSummary } from '@/widgets/splits-summary'
 import { AgendaSections } from './agenda-sections'
-import { InboxButton } from './inbox-button'
 import { MonthSummary } from './month-summary'
 
 export function HomeScreen() {
   const { t } = useTranslation('bills')
   const commitments = useCommitments()
   return (
-    <TabScreen testID="home-screen" title={t('home.title')} actions={<InboxButton />} onRefresh={syncNow}>
+    <TabScreen
+      testID="home-screen"
+      title={t('home.title')}
+      actions={<InboxButton />}
+      onRefresh={syncNow}
+    >
       <DeletionNotice />
       <StoreGate>
         <PastDueCards />
@@ -32,6 +37,7 @@ export function HomeScreen() {
             <SplitsSummary />
           </>
         )}
+        <VerifyEmailOffer />
       </StoreGate>
     </TabScreen>
   )

@@ -24,14 +24,29 @@ export function MonthSummary() {
   return (
     <View className="gap-3">
       <View>
-        <Text className="text-muted">{t('home.total', { month: dates.format(today, 'month') })}</Text>
+        <Text className="text-muted">
+          {t('home.total', { month: dates.format(today, 'month') })}
+        </Text>
         <MoneyFigure testID="month-total" amountMinor={main.total} currency={currency} />
       </View>
       <Card className="gap-3">
-        <ProgressBar label={t('home.progress')} value={main.paid} max={main.total} color="success" />
+        <ProgressBar
+          label={t('home.progress')}
+          value={main.paid}
+          max={main.total}
+          color="success"
+        />
         <View className="flex-row flex-wrap justify-between gap-x-4 gap-y-2">
-          <Figure testID="month-paid" label={t('home.paid')} text={money.format(main.paid, currency)} />
-          <Figure testID="month-left" label={t('home.leftToPay')} text={money.format(main.leftToPay, currency)} />
+          <Figure
+            testID="month-paid"
+            label={t('home.paid')}
+            text={money.format(main.paid, currency)}
+          />
+          <Figure
+            testID="month-left"
+            label={t('home.leftToPay')}
+            text={money.format(main.leftToPay, currency)}
+          />
           {owed.length > 0 && (
             <Figure
               testID="month-owed"
@@ -68,7 +83,9 @@ function OtherCurrency({ currency, total, paid, leftToPay }: CurrencySummary) {
         <Text className="font-medium">{t('home.otherCurrency', { currency })}</Text>
         <Text variant="strong">{format(total)}</Text>
       </View>
-      <Text variant="muted">{t('home.otherProgress', { paid: format(paid), left: format(leftToPay) })}</Text>
+      <Text variant="muted">
+        {t('home.otherProgress', { paid: format(paid), left: format(leftToPay) })}
+      </Text>
     </View>
   )
 }
