@@ -11,7 +11,6 @@ import { BacklogNotice, DueDateSheet, MarkPaidButton } from '@/features/pay-bill
 import { useToday } from '@/shared/clock'
 import { Button } from '@/shared/ui/button'
 import { StackScreen } from '@/shared/ui/stack-screen'
-import { Attachments } from '@/widgets/attachments'
 import { SplitStatus } from '@/widgets/split-status'
 import { ExpenseFacts } from './expense-facts'
 import { ExpenseHeader } from './expense-header'
@@ -57,7 +56,6 @@ function ExpenseDetail({ expense }: { expense: Expense }) {
       <Schedule upcoming={upcoming} today={today} onChoose={setChosenDate} />
       <SplitStatus expenseId={id} />
       <PaymentHistory expense={expense} today={today} onChoose={setChosenDate} />
-      <Attachments expenseId={id} />
       <ExpenseFacts fields={fields} />
       <View className="gap-2">
         <StatusActions id={id} name={name} status={fields.status} />

@@ -3,7 +3,6 @@ import { t } from 'i18next'
 import { useState } from 'react'
 import type { UseFormReturn } from 'react-hook-form'
 import { createExpense, editExpense, markDueDates, useExpense } from '@/entities/expense'
-import { uploadAttachments } from '@/features/attach-file'
 import { useReminderPermission } from '@/features/local-reminders'
 import { useToday } from '@/shared/clock'
 import { errorMessage } from '@/shared/lib/error-message'
@@ -47,8 +46,6 @@ export function useSaveExpense(
     let id
     try {
       id = await saveRecord(fields)
-      const files = form.getValues('files')
-      if (files.length > 0) await uploadAttachments(id, files)
       return true
     } catch (error) {
       if (id)

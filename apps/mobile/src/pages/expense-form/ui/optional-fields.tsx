@@ -4,7 +4,6 @@ import { useTranslation } from 'react-i18next'
 import { View } from 'react-native'
 import { useCategoryOptions } from '@/entities/category'
 import { leadText } from '@/entities/entry'
-import { AttachmentField } from '@/features/attach-file'
 import { fieldProps } from '@/shared/lib/forms'
 import { useRecords } from '@/shared/store'
 import { DateField } from '@/shared/ui/date-field'
@@ -86,17 +85,6 @@ export function OptionalFields({ control, expenseId, today }: Props) {
         )}
       />
       <FormTextField multiline control={control} name="note" testID="note" label={t('form.note')} />
-      <Controller
-        control={control}
-        name="files"
-        render={({ field }) => (
-          <AttachmentField
-            value={field.value}
-            onChange={field.onChange}
-            existingCount={attached.length}
-          />
-        )}
-      />
     </>
   )
 }

@@ -3,10 +3,7 @@ import { FirstBill, StoreGate, useCommitments } from '@/entities/entry'
 import { VerifyEmailOffer } from '@/features/verify-email'
 import { syncNow } from '@/shared/store'
 import { TabScreen } from '@/shared/ui/tab-screen'
-import { BudgetBar } from '@/widgets/budget-bar'
-import { DeletionNotice } from '@/widgets/deletion-notice'
 import { InboxButton } from '@/widgets/inbox-button'
-import { PastDueCards } from '@/widgets/past-due'
 import { SplitsSummary } from '@/widgets/splits-summary'
 import { AgendaSections } from './agenda-sections'
 import { MonthSummary } from './month-summary'
@@ -21,9 +18,7 @@ export function HomeScreen() {
       actions={<InboxButton />}
       onRefresh={syncNow}
     >
-      <DeletionNotice />
       <StoreGate>
-        <PastDueCards />
         {commitments.length === 0 ? (
           <>
             <SplitsSummary />
@@ -33,7 +28,6 @@ export function HomeScreen() {
           <>
             <MonthSummary />
             <AgendaSections commitments={commitments} />
-            <BudgetBar />
             <SplitsSummary />
           </>
         )}
