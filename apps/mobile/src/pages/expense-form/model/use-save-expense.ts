@@ -1,12 +1,9 @@
 import type { Expense } from '@dueday/domain'
-import { t } from 'i18next'
 import { useState } from 'react'
 import type { UseFormReturn } from 'react-hook-form'
 import { createExpense, editExpense, markDueDates, useExpense } from '@/entities/expense'
 import { useReminderPermission } from '@/features/local-reminders'
 import { useToday } from '@/shared/clock'
-import { errorMessage } from '@/shared/lib/error-message'
-import { applyFieldErrors } from '@/shared/lib/forms'
 import type { FormFields, FormValues } from './form-schema'
 import { planSave } from './save-plan'
 
@@ -26,7 +23,7 @@ export function useSaveExpense(
   const expense = useExpense(saved?.id)
   const original = saved && expense ? { expense, fields: saved.fields } : undefined
 
-  async function saveRecord(fields: FormFields) {
+  async function save(fields: FormFields) {
     const { changes, correction, marks } = planSave(
       original,
       fields,
@@ -34,27 +31,10 @@ export function useSaveExpense(
       today,
     )
     const id = original?.expense.id ?? (await createExpense({ ...fields, status: 'active' }))
-    if (Object.keys(changes).length > 0) await editExpense(id, changes, { correction })
+    await editExpense(id, changes, { correction })
     setSaved({ id, fields })
-    if (marks.length > 0) await markDueDates(id, marks)
+    await markDueDates(id, marks)
     if (!original && permission.status === 'undetermined') void permission.request()
-    return id
-  }
-
-  /** False when something failed, which the form then shows. */
-  async function save(fields: FormFields): Promise<boolean> {
-    let id
-    try {
-      id = await saveRecord(fields)
-      return true
-    } catch (error) {
-      if (id)
-        form.setError('root', {
-          message: t('bills:form.filesFailed', { reason: errorMessage(error) }),
-        })
-      else applyFieldErrors(form, error, { amountMinor: 'amount' })
-      return false
-    }
   }
 
   return { original, save }

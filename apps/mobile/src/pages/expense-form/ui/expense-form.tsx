@@ -7,6 +7,7 @@ import { View } from 'react-native'
 import { useUser } from '@/entities/session'
 import { DeleteBillButton } from '@/features/manage-bill'
 import { useToday } from '@/shared/clock'
+import { submitForm } from '@/shared/lib/forms'
 import { showToast } from '@/shared/lib/toasts'
 import { Button } from '@/shared/ui/button'
 import { FormError } from '@/shared/ui/form-error'
@@ -41,13 +42,13 @@ export function ExpenseForm({ opened }: { opened?: Saved }) {
   const { original, save } = useSaveExpense(form, opened)
   const { leaveSheet, allowLeave } = useLeaveGuard(formState.isDirty)
 
-  const handleSave = form.handleSubmit(async (fields) => {
-    if (!(await save(fields))) return
+  async function saveAndLeave(fields: FormFields) {
+    await save(fields)
     allowLeave()
     // A new bill must not be hidden by a filter that was left on.
     router.dismissTo(opened ? '/expenses' : '/expenses?status=all')
     showToast(t(opened ? 'form.saved' : 'form.added', { name: fields.name }))
-  })
+  }
 
   return (
     <StackScreen
@@ -61,7 +62,7 @@ export function ExpenseForm({ opened }: { opened?: Saved }) {
             testID="save"
             label={t('form.save')}
             busy={formState.isSubmitting}
-            onPress={() => handleSave()}
+            onPress={submitForm(form, saveAndLeave, { amountMinor: 'amount' })}
           />
         </>
       }

@@ -23,7 +23,10 @@ export function SchedulePreview({ control, original, today }: Props) {
   const { t } = useTranslation('bills')
   const { timeZone, reminderHour, defaultCurrency } = useUser()
   const notifications = useNotifications()
-  const sentKeys = useMemo(() => new Set(notifications.map(({ key }) => key)), [notifications])
+  const sentKeys = useMemo(
+    () => new Set(notifications.flatMap(({ keys }) => keys)),
+    [notifications],
+  )
   const answer = useController({ control, name: 'earlierPaid' }).field
   const [cycle, customDays, startDate, trialEndDate, reminderLeadDays, autoPay] = useWatch({
     control,
