@@ -1,0 +1,1 @@
+export { SplitSetupScreen as default } from '@/pages/split-setup'

@@ -1,0 +1,1 @@
+export { JoinSplitScreen as default } from '@/pages/join-split'

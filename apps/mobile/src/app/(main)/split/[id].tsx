@@ -1,0 +1,1 @@
+export { SplitDetailScreen as default } from '@/pages/split-detail'

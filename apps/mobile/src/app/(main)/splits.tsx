@@ -1,0 +1,1 @@
+export { SplitsScreen as default } from '@/pages/splits'
