@@ -1,0 +1,62 @@
+import AsyncStorage from '@react-native-async-storage/async-storage'
+import { screen } from 'expo-router/testing-library'
+import { createExpense } from '@/entities/expense'
+import { RENT } from '@/shared/testing/bills'
+import { press, setToday, showScreens, type, waitingEdits, withOfflineStore } from '@/shared/testing/offline-screens'
+import { EditExpenseScreen, NewExpenseScreen } from './expense-form-screens'
+
+const mockPermission = { status: 'undetermined', request: jest.fn(async () => {}) }
+jest.mock('@/features/local-reminders', () => ({ useReminderPermission: () => mockPermission }))
+
+withOfflineStore()
+beforeEach(() => mockPermission.request.mockClear())
+
+const ROUTES = { 'expense/new': NewExpenseScreen, 'expense/[id]/edit': EditExpenseScreen }
+
+async function fillNewBill(name = 'Netflix') {
+  await showScreens(ROUTES, '/expense/new')
+  await type('name', name)
+  await type('amount', '15,49')
+}
+
+it('saves a first bill, asks for permission to remind, and returns to the list', async () => {
+  await fillNewBill()
+  expect(mockPermission.request).not.toHaveBeenCalled()
+  await press('save')
+  expect(waitingEdits()).toMatchObject([{ kind: 'create', fields: { name: 'Netflix', amountMinor: 1549, category: 'media' } }])
+  expect(mockPermission.request).toHaveBeenCalledTimes(1)
+  expect(screen).toHavePathname('/expenses')
+})
+
+it('keeps a category that the user picked, whatever the name becomes', async () => {
+  await fillNewBill()
+  await press('category')
+  await press('option-fitness')
+  await type('name', 'Rent')
+  expect(screen.getByTestId('category')).toHaveTextContent(/Fitness/)
+})
+
+it('keeps what was typed when the device cannot store it, and saves it once on the next try', async () => {
+  await fillNewBill()
+  AsyncStorage.setItem.mockRejectedValueOnce(new Error('Disk full'))
+  await press('save')
+  expect(screen.getByTestId('form-error')).toBeOnTheScreen()
+  expect(screen.getByTestId('amount')).toHaveDisplayValue('15,49')
+  await press('save')
+  expect(waitingEdits()).toHaveLength(1)
+})
+
+it.each([
+  ['2027-01-15', true],
+  ['2027-01-14', false],
+])('sends only the changed field of a bill added on %s', async (addedOn, correction) => {
+  setToday(addedOn)
+  const id = await createExpense(RENT)
+  await showScreens(ROUTES, `/expense/${id}/edit`)
+  await type('amount', '1300')
+  await press('save')
+  const [, change] = waitingEdits()
+  expect(change.fields).toEqual({ amountMinor: 130_000, currency: 'USD' })
+  expect(change.correction).toBe(correction)
+  expect(mockPermission.request).not.toHaveBeenCalled()
+})
