@@ -44,3 +44,11 @@ export const press = (testID: string) => act(async () => fireEvent.press(screen.
 export const type = (testID: string, text: string) => act(async () => fireEvent.changeText(screen.getByTestId(testID), text))
 
 export const waitingEdits = () => getStore().waiting!.map(({ edit }) => edit)
+
+export async function whileStorageIsFull(action: () => Promise<unknown>) {
+  const setItem = jest.mocked(AsyncStorage.setItem)
+  const working = setItem.getMockImplementation()
+  setItem.mockRejectedValue(new Error('Disk full'))
+  await action()
+  setItem.mockImplementation(working)
+}

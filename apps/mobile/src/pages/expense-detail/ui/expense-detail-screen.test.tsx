@@ -1,7 +1,14 @@
 import { screen, within } from '@testing-library/react-native'
 import { createExpense } from '@/entities/expense'
 import { RENT } from '@/shared/testing/bills'
-import { press, setToday, showScreens, type, waitingEdits, withOfflineStore } from '@/shared/testing/offline-screens'
+import {
+  press,
+  setToday,
+  showScreens,
+  type,
+  waitingEdits,
+  withOfflineStore,
+} from '@/shared/testing/offline-screens'
 import { ExpenseDetailScreen } from './expense-detail-screen'
 
 withOfflineStore()
@@ -59,14 +66,17 @@ it.each([
   expect(screen.queryByText('Pays automatically') !== null).toBe(autoPay)
 })
 
-it.each(['pause', 'cancel-bill'])('has nothing due after %s, until it is resumed', async (button) => {
-  await showBill()
-  await press(button)
-  expect(screen.queryByTestId('schedule')).toBeNull()
-  expect(screen.queryByTestId('mark-paid')).toBeNull()
-  await press('resume')
-  expect(row('schedule', '2027-01-31')).toBeOnTheScreen()
-})
+it.each(['pause', 'cancel-bill'])(
+  'has nothing due after %s, until it is resumed',
+  async (button) => {
+    await showBill()
+    await press(button)
+    expect(screen.queryByTestId('schedule')).toBeNull()
+    expect(screen.queryByTestId('mark-paid')).toBeNull()
+    await press('resume')
+    expect(row('schedule', '2027-01-31')).toBeOnTheScreen()
+  },
+)
 
 it('deletes only after a confirmation', async () => {
   await showBill()

@@ -1,8 +1,15 @@
-import AsyncStorage from '@react-native-async-storage/async-storage'
 import { screen } from 'expo-router/testing-library'
 import { createExpense } from '@/entities/expense'
 import { RENT } from '@/shared/testing/bills'
-import { press, setToday, showScreens, type, waitingEdits, withOfflineStore } from '@/shared/testing/offline-screens'
+import {
+  press,
+  setToday,
+  showScreens,
+  type,
+  waitingEdits,
+  whileStorageIsFull,
+  withOfflineStore,
+} from '@/shared/testing/offline-screens'
 import { EditExpenseScreen, NewExpenseScreen } from './expense-form-screens'
 
 const mockPermission = { status: 'undetermined', request: jest.fn(async () => {}) }
@@ -23,7 +30,9 @@ it('saves a first bill, asks for permission to remind, and returns to the list',
   await fillNewBill()
   expect(mockPermission.request).not.toHaveBeenCalled()
   await press('save')
-  expect(waitingEdits()).toMatchObject([{ kind: 'create', fields: { name: 'Netflix', amountMinor: 1549, category: 'media' } }])
+  expect(waitingEdits()).toMatchObject([
+    { kind: 'create', fields: { name: 'Netflix', amountMinor: 1549, category: 'media' } },
+  ])
   expect(mockPermission.request).toHaveBeenCalledTimes(1)
   expect(screen).toHavePathname('/expenses')
 })
@@ -38,8 +47,7 @@ it('keeps a category that the user picked, whatever the name becomes', async () 
 
 it('keeps what was typed when the device cannot store it, and saves it once on the next try', async () => {
   await fillNewBill()
-  AsyncStorage.setItem.mockRejectedValueOnce(new Error('Disk full'))
-  await press('save')
+  await whileStorageIsFull(() => press('save'))
   expect(screen.getByTestId('form-error')).toBeOnTheScreen()
   expect(screen.getByTestId('amount')).toHaveDisplayValue('15,49')
   await press('save')

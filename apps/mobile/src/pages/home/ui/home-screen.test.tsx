@@ -1,8 +1,13 @@
-import AsyncStorage from '@react-native-async-storage/async-storage'
 import { act, screen, within } from '@testing-library/react-native'
 import { createExpense } from '@/entities/expense'
 import { RENT } from '@/shared/testing/bills'
-import { press, showScreens, waitingEdits, withOfflineStore } from '@/shared/testing/offline-screens'
+import {
+  press,
+  showScreens,
+  waitingEdits,
+  whileStorageIsFull,
+  withOfflineStore,
+} from '@/shared/testing/offline-screens'
 import { HomeScreen } from './home-screen'
 
 withOfflineStore()
@@ -34,17 +39,28 @@ it('pays one date for a double tap, and undoes it from the toast', async () => {
 it('says so, and leaves the bill unpaid, when the payment cannot be stored', async () => {
   const id = await createExpense(RENT)
   await showHome()
-  AsyncStorage.setItem.mockRejectedValueOnce(new Error('Disk full'))
-  await press(`tick-${id}`)
+  await whileStorageIsFull(() => press(`tick-${id}`))
   expect(screen.getByTestId('toast')).toHaveTextContent(/storage|save/i)
   expect(screen.getByTestId(`tick-${id}`)).not.toBeChecked()
 })
 
 it('offers no tick for a bill that pays itself, and lists only trials that end within 7 days', async () => {
   const id = await createExpense({ ...RENT, autoPay: true })
-  await createExpense({ ...RENT, name: 'Music', startDate: '2027-01-15', trialEndDate: '2027-01-22' })
-  await createExpense({ ...RENT, name: 'Films', startDate: '2027-01-15', trialEndDate: '2027-01-23' })
+  await createExpense({
+    ...RENT,
+    name: 'Music',
+    startDate: '2027-01-15',
+    trialEndDate: '2027-01-22',
+  })
+  await createExpense({
+    ...RENT,
+    name: 'Films',
+    startDate: '2027-01-15',
+    trialEndDate: '2027-01-23',
+  })
   await showHome()
   expect(screen.queryByTestId(`tick-${id}`)).toBeNull()
-  expect(within(screen.getByTestId('trials')).getByTestId(/^entry-/)).toHaveTextContent(/Music.*Ends in 7 days/)
+  expect(within(screen.getByTestId('trials')).getByTestId(/^entry-/)).toHaveTextContent(
+    /Music.*Ends in 7 days/,
+  )
 })
