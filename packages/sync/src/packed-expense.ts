@@ -74,15 +74,20 @@ export function packExpense({ stamps, terms, marks, ...plain }: Expense): Packed
   ]
 }
 
+function present<Value>(value: Value | undefined): Value {
+  if (value === undefined) throw new TypeError('A packed expense lacks a part')
+  return value
+}
+
 /** Throws if what is given does not have the packed shape. */
 export function unpackExpense(packed: PackedExpense): Expense {
   const [plain, baseAt, packedStamps, packedTerms, prices, packedMarks] = packed
   const stamps: Record<string, number> = {}
-  STAMP_FIELDS.forEach((field, index) => (stamps[field] = baseAt + packedStamps[index]!))
+  STAMP_FIELDS.forEach((field, index) => (stamps[field] = baseAt + present(packedStamps[index])))
 
   const terms: Record<string, Term<unknown>[]> = {}
   TERM_FIELDS.forEach((field, index) => {
-    terms[field] = packedTerms[index]!.map((term) => ({
+    terms[field] = present(packedTerms[index]).map((term) => ({
       from: dateOf(term[0]),
       at: baseAt + term[1],
       value: term[2],
@@ -96,7 +101,7 @@ export function unpackExpense(packed: PackedExpense): Expense {
   for (const entry of packedMarks) {
     day += entry[0]
     at += entry[2]
-    const mark: Mark = { state: PAYMENT_STATES[entry[1]]!, at, on: dateOf(day + entry[3]) }
+    const mark: Mark = { state: present(PAYMENT_STATES[entry[1]]), at, on: dateOf(day + entry[3]) }
     if (entry[4] >= 0) mark.price = prices[entry[4]]
     if (entry[5] !== undefined) mark.since = entry[5]
     marks[dateOf(day)] = mark
