@@ -6,7 +6,16 @@ import { closeStore, getStore, openStore } from '@/shared/store'
 import { ToastHost } from '@/shared/ui/toast-host'
 import { TODAY } from './bills'
 
-const OWNER = { id: 'owner', email: 'owner@standin.test', emailVerified: true, mode: 'personal', defaultCurrency: 'USD', reminderHour: 9, timeZone: 'UTC', deletionRequestedAt: null }
+const OWNER = {
+  id: 'owner',
+  email: 'owner@standin.test',
+  emailVerified: true,
+  mode: 'personal',
+  defaultCurrency: 'USD',
+  reminderHour: 9,
+  timeZone: 'UTC',
+  deletionRequestedAt: null,
+}
 
 export const setToday = (date: string) => jest.setSystemTime(new Date(`${date}T08:00:00Z`))
 
@@ -39,9 +48,11 @@ export async function showScreens(routes: Record<string, any>, initialUrl: strin
   await act(async () => {})
 }
 
-export const press = (testID: string) => act(async () => fireEvent.press(screen.getByTestId(testID)))
+export const press = (testID: string) =>
+  act(async () => fireEvent.press(screen.getByTestId(testID)))
 
-export const type = (testID: string, text: string) => act(async () => fireEvent.changeText(screen.getByTestId(testID), text))
+export const type = (testID: string, text: string) =>
+  act(async () => fireEvent.changeText(screen.getByTestId(testID), text))
 
 export const waitingEdits = () => getStore().waiting!.map(({ edit }) => edit)
 

@@ -1,46 +1,41 @@
-import { useEffect, useState } from 'react'
+import { useCallback, useEffect, useState } from 'react'
 import { showError } from '@/shared/lib/toasts'
 
 const HOLD_MS = 700
 
-type Held<Value> = { value: Value; ticked: string[]; pending: number }
+type Ticks = { keys: string[]; saving: number }
+
+const NONE: Ticks = { keys: [], saving: 0 }
 
 /**
  * Keeps `live` as it was for a moment after a tick. Otherwise the next due date would slide under
  * the finger at once, and a double tap would pay that too.
  */
 export function useTicks<Value>(live: Value) {
-  const [held, setHeld] = useState<Held<Value>>()
+  const [ticks, setTicks] = useState(NONE)
+  const [held, setHeld] = useState<Value>()
+  const isHolding = ticks.keys.length > 0
+  if (isHolding !== (held !== undefined)) setHeld(isHolding ? live : undefined)
 
   useEffect(() => {
-    if (!held || held.pending > 0) return undefined
-    const timer = setTimeout(() => setHeld(undefined), HOLD_MS)
+    if (ticks === NONE || ticks.saving > 0) return undefined
+    const timer = setTimeout(() => setTicks(NONE), HOLD_MS)
     return () => clearTimeout(timer)
-  }, [held])
+  }, [ticks])
 
-  async function tick(key: string, save: () => Promise<unknown>) {
-    setHeld(({ value, ticked, pending } = { value: live, ticked: [], pending: 0 }) => ({
-      value,
-      ticked: [...ticked, key],
-      pending: pending + 1,
-    }))
-    let failed = false
+  const tick = useCallback(async (key: string, save: () => Promise<unknown>) => {
+    setTicks(({ keys, saving }) => ({ keys: [...keys, key], saving: saving + 1 }))
     try {
       await save()
+      setTicks(({ keys, saving }) => ({ keys, saving: saving - 1 }))
     } catch (error) {
-      failed = true
+      setTicks(({ keys, saving }) => ({
+        keys: keys.filter((each) => each !== key),
+        saving: saving - 1,
+      }))
       showError(error)
     }
-    setHeld(
-      (before) =>
-        before && {
-          value: before.value,
-          ticked: before.ticked.filter((each) => !failed || each !== key),
-          pending: before.pending - 1,
-        },
-    )
-  }
+  }, [])
 
-  const isTicked = (key: string) => held?.ticked.includes(key) ?? false
-  return { shown: held ? held.value : live, isTicked, tick }
+  return { shown: held ?? live, isTicked: (key: string) => ticks.keys.includes(key), tick }
 }

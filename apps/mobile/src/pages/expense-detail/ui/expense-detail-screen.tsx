@@ -9,6 +9,7 @@ import { useExpense } from '@/entities/expense'
 import { DeleteBillButton, StatusActions, StoppedNotice } from '@/features/manage-bill'
 import { BacklogNotice, DueDateSheet, MarkPaidButton } from '@/features/pay-bill'
 import { useToday } from '@/shared/clock'
+import { BelowFold } from '@/shared/ui/below-fold'
 import { Button } from '@/shared/ui/button'
 import { StackScreen } from '@/shared/ui/stack-screen'
 import { SplitStatus } from '@/widgets/split-status'
@@ -54,13 +55,15 @@ function ExpenseDetail({ expense }: { expense: Expense }) {
       <StoppedNotice id={id} name={name} status={fields.status} />
       <BacklogNotice expense={expense} today={today} />
       <Schedule upcoming={upcoming} today={today} onChoose={setChosenDate} />
-      <SplitStatus expenseId={id} />
-      <PaymentHistory expense={expense} today={today} onChoose={setChosenDate} />
-      <ExpenseFacts fields={fields} />
-      <View className="gap-2">
-        <StatusActions id={id} name={name} status={fields.status} />
-        <DeleteBillButton id={id} name={name} />
-      </View>
+      <BelowFold>
+        <SplitStatus expenseId={id} />
+        <PaymentHistory expense={expense} today={today} onChoose={setChosenDate} />
+        <ExpenseFacts fields={fields} />
+        <View className="gap-2">
+          <StatusActions id={id} name={name} status={fields.status} />
+          <DeleteBillButton id={id} name={name} />
+        </View>
+      </BelowFold>
       {chosen ? (
         <DueDateSheet expense={expense} due={chosen} onClose={() => setChosenDate(undefined)} />
       ) : null}

@@ -9,6 +9,7 @@ import { DeleteBillButton } from '@/features/manage-bill'
 import { useToday } from '@/shared/clock'
 import { submitForm } from '@/shared/lib/forms'
 import { showToast } from '@/shared/lib/toasts'
+import { BelowFold } from '@/shared/ui/below-fold'
 import { Button } from '@/shared/ui/button'
 import { FormError } from '@/shared/ui/form-error'
 import { StackScreen } from '@/shared/ui/stack-screen'
@@ -45,8 +46,7 @@ export function ExpenseForm({ opened }: { opened?: Saved }) {
   async function saveAndLeave(fields: FormFields) {
     await save(fields)
     allowLeave()
-    // A new bill must not be hidden by a filter that was left on.
-    router.dismissTo(opened ? '/expenses' : '/expenses?status=all')
+    router.dismissTo('/expenses')
     showToast(t(opened ? 'form.saved' : 'form.added', { name: fields.name }))
   }
 
@@ -72,7 +72,9 @@ export function ExpenseForm({ opened }: { opened?: Saved }) {
         <AmountField control={control} original={original} />
         <ScheduleFields control={control} today={today} />
         <SchedulePreview control={control} original={original} today={today} />
-        <OptionalFields control={control} expenseId={original?.expense.id} today={today} />
+        <BelowFold>
+          <OptionalFields control={control} expenseId={original?.expense.id} today={today} />
+        </BelowFold>
       </View>
       {opened && (
         <DeleteBillButton id={opened.id} name={opened.fields.name} onDeleted={allowLeave} />

@@ -1,4 +1,5 @@
 import type { CalendarDate } from '@dueday/dates'
+import { memo } from 'react'
 import { Controller } from 'react-hook-form'
 import { useTranslation } from 'react-i18next'
 import { View } from 'react-native'
@@ -17,7 +18,7 @@ const LEAD_DAYS = Array.from({ length: 31 }, (_, days) => days)
 type Props = { control: FormControl; expenseId?: string; today: CalendarDate }
 
 /** The fields whose defaults are right for most bills. */
-export function OptionalFields({ control, expenseId, today }: Props) {
+export const OptionalFields = memo(function OptionalFields({ control, expenseId, today }: Props) {
   const { t } = useTranslation('bills')
   const categories = useCategoryOptions()
   const attached = useRecords('attachment').filter((file) => file.expenseId === expenseId)
@@ -87,4 +88,4 @@ export function OptionalFields({ control, expenseId, today }: Props) {
       <FormTextField multiline control={control} name="note" testID="note" label={t('form.note')} />
     </>
   )
-}
+})

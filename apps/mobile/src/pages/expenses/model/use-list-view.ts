@@ -1,19 +1,23 @@
 import { router, useLocalSearchParams } from 'expo-router'
-import { useEffect, useState } from 'react'
+import { useCallback, useEffect, useState } from 'react'
 import { NO_FILTERS, STATUS_FILTERS, type ListView } from './list-view'
 
+export type ListViewProps = { view: ListView; onChange: (patch: Partial<ListView>) => void }
+
 /** A link with `?status=` sets that filter and clears the others, once. */
-export function useListView() {
+export function useListView(): ListViewProps {
   const linked = useLocalSearchParams<{ status?: string }>().status
   const [view, setView] = useState<ListView>({ ...NO_FILTERS, sort: 'due' })
-  const change = (patch: Partial<ListView>) => setView((before) => ({ ...before, ...patch }))
+  const onChange = useCallback(
+    (patch: Partial<ListView>) => setView((before) => ({ ...before, ...patch })),
+    [],
+  )
 
   useEffect(() => {
     if (!linked) return
-    const status = STATUS_FILTERS.find((each) => each === linked) ?? 'all'
-    setView(({ sort }) => ({ ...NO_FILTERS, sort, status }))
+    onChange({ ...NO_FILTERS, status: STATUS_FILTERS.find((each) => each === linked) ?? 'all' })
     router.setParams({ status: undefined })
-  }, [linked])
+  }, [linked, onChange])
 
-  return [view, change] as const
+  return { view, onChange }
 }

@@ -1,6 +1,6 @@
 import type { Commitment } from '@dueday/domain'
 import { FlashList, type FlashListRef } from '@shopify/flash-list'
-import { useEffect, useMemo, useRef } from 'react'
+import { useCallback, useEffect, useMemo, useRef } from 'react'
 import { useTranslation } from 'react-i18next'
 import { useUser } from '@/entities/session'
 import { useToday } from '@/shared/clock'
@@ -10,14 +10,11 @@ import { EmptyState } from '@/shared/ui/empty-state'
 import { useTabBarInset } from '@/shared/ui/tab-screen'
 import { Text } from '@/shared/ui/text'
 import { usePullToRefresh } from '@/shared/ui/use-pull-to-refresh'
-import { filterCommitments, NO_FILTERS, sortCommitments, type ListView } from '../model/list-view'
+import { filterCommitments, NO_FILTERS, sortCommitments } from '../model/list-view'
+import type { ListViewProps } from '../model/use-list-view'
 import { ExpenseCard } from './expense-card'
 
-type Props = {
-  commitments: Commitment[]
-  view: ListView
-  onChange: (patch: Partial<ListView>) => void
-}
+type Props = ListViewProps & { commitments: Commitment[] }
 
 export function ExpenseList({ commitments, view, onChange }: Props) {
   const { t } = useTranslation('bills')
@@ -30,6 +27,10 @@ export function ExpenseList({ commitments, view, onChange }: Props) {
   )
   const shown = useMemo(() => filterCommitments(sorted, view, today), [sorted, view, today])
   const count = commitments.length
+  const renderItem = useCallback(
+    ({ item }: { item: Commitment }) => <ExpenseCard item={item} today={today} />,
+    [today],
+  )
 
   useEffect(() => list.current?.scrollToOffset({ offset: 0, animated: false }), [view])
 
@@ -39,7 +40,7 @@ export function ExpenseList({ commitments, view, onChange }: Props) {
       testID="expense-list"
       data={shown}
       keyExtractor={({ refId }) => refId}
-      renderItem={({ item }) => <ExpenseCard item={item} today={today} />}
+      renderItem={renderItem}
       // Following a row through a new order would leave the list scrolled to nowhere.
       maintainVisibleContentPosition={{ disabled: true }}
       keyboardShouldPersistTaps="handled"

@@ -1,4 +1,4 @@
-import { useState } from 'react'
+import { memo, useState } from 'react'
 import { useTranslation } from 'react-i18next'
 import { ScrollView, View } from 'react-native'
 import { useCategoryOptions } from '@/entities/category'
@@ -7,10 +7,9 @@ import type { IconName } from '@/shared/ui/icon'
 import { SearchField } from '@/shared/ui/search-field'
 import { SelectSheet, type Choice } from '@/shared/ui/select-sheet'
 import { SORTS, STATUS_FILTERS, type ListView } from '../model/list-view'
+import type { ListViewProps } from '../model/use-list-view'
 
-type Props = { view: ListView; onChange: (patch: Partial<ListView>) => void }
-
-export function ListControls({ view, onChange }: Props) {
+export const ListControls = memo(function ListControls({ view, onChange }: ListViewProps) {
   const { t } = useTranslation('bills')
   const categories = useCategoryOptions()
   return (
@@ -57,7 +56,7 @@ export function ListControls({ view, onChange }: Props) {
       </ScrollView>
     </View>
   )
-}
+})
 
 type ChipProps<Value> = Choice<Value> & { title: string; icon?: IconName; testID: string }
 

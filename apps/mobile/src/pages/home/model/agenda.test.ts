@@ -19,7 +19,7 @@ it('lists overdue bills apart, oldest first, without using up the next five', ()
 
 it('leaves out paused and cancelled bills', () => {
   const stopped = [bill({ status: 'paused' }), bill({ name: 'Gym', status: 'cancelled' })]
-  expect(agenda(stopped)).toEqual({ overdue: [], next: [], paidToday: [] })
+  expect(agenda(stopped)).toEqual({ overdue: [], next: [], paidToday: [], trials: [] })
 })
 
 it('keeps what was paid today at hand, with the amount that was paid', () => {

@@ -1,5 +1,11 @@
 import type { CalendarDate } from '@dueday/dates'
-import { dueDateOn, type Commitment, type Entry, type Expense } from '@dueday/domain'
+import {
+  dueDateOn,
+  trialsEndingSoon,
+  type Commitment,
+  type Entry,
+  type Expense,
+} from '@dueday/domain'
 import { byNextDue, isOverdue } from '@/entities/entry'
 
 export const SECTION_ROWS = 5
@@ -8,6 +14,7 @@ export interface Agenda {
   overdue: Entry[]
   next: Entry[]
   paidToday: Entry[]
+  trials: Commitment[]
 }
 
 /** What the user ticked off today, the latest first and one date for each bill. */
@@ -44,5 +51,6 @@ export function agendaOf(
     overdue,
     next: open.slice(overdue.length, overdue.length + SECTION_ROWS),
     paidToday: paidToday(expenses, commitments, today),
+    trials: trialsEndingSoon(commitments, today),
   }
 }

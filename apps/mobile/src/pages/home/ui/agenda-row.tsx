@@ -1,5 +1,6 @@
 import { daysBetween, type CalendarDate } from '@dueday/dates'
 import type { Category, Commitment, Entry } from '@dueday/domain'
+import { memo } from 'react'
 import { useTranslation } from 'react-i18next'
 import { View } from 'react-native'
 import { CategoryIcon } from '@/entities/category'
@@ -15,7 +16,7 @@ import {
 import { PaidTick } from '@/features/pay-bill'
 import { Icon } from '@/shared/ui/icon'
 
-type Props = { entry: Entry; today: CalendarDate; ticked: boolean; onTick: () => void }
+type Props = { entry: Entry; today: CalendarDate; ticked: boolean; onTick: (entry: Entry) => void }
 
 // On the smallest phones the name needs the icon's room.
 const leading = (category: Category) => (
@@ -24,7 +25,7 @@ const leading = (category: Category) => (
   </View>
 )
 
-export function AgendaRow({ entry, today, ticked, onTick }: Props) {
+export const AgendaRow = memo(function AgendaRow({ entry, today, ticked, onTick }: Props) {
   const { t } = useTranslation('bills')
   const paid = (entry.state === 'paid') !== ticked
   const waitsForBank = entry.automatic && entry.state === 'due' && !isOverdue(entry, today)
@@ -51,7 +52,7 @@ export function AgendaRow({ entry, today, ticked, onTick }: Props) {
       }
       action={
         hasTick ? (
-          <PaidTick entry={entry} paid={paid} disabled={ticked} onPress={onTick} />
+          <PaidTick entry={entry} paid={paid} disabled={ticked} onPress={() => onTick(entry)} />
         ) : (
           <View className="-mr-1.5 w-11 items-center">
             <Icon name="sync" size={20} color="muted" />
@@ -60,9 +61,15 @@ export function AgendaRow({ entry, today, ticked, onTick }: Props) {
       }
     />
   )
-}
+})
 
-export function TrialRow({ trial, today }: { trial: Commitment; today: CalendarDate }) {
+export const TrialRow = memo(function TrialRow({
+  trial,
+  today,
+}: {
+  trial: Commitment
+  today: CalendarDate
+}) {
   const { t } = useTranslation('bills')
   const count = daysBetween(today, trial.trialEndDate ?? today)
   return (
@@ -78,4 +85,4 @@ export function TrialRow({ trial, today }: { trial: Commitment; today: CalendarD
       }
     />
   )
-}
+})

@@ -1,52 +1,42 @@
-import { trialsEndingSoon, type Commitment, type Entry } from '@dueday/domain'
+import type { CalendarDate } from '@dueday/dates'
+import type { Entry } from '@dueday/domain'
 import { router } from 'expo-router'
-import { useMemo, type ReactNode } from 'react'
+import { useCallback, type ReactNode } from 'react'
 import { useTranslation } from 'react-i18next'
-import { useExpenses } from '@/entities/expense'
 import { setDueState, useTicks } from '@/features/pay-bill'
-import { useToday } from '@/shared/clock'
+import { BelowFold } from '@/shared/ui/below-fold'
 import { Button } from '@/shared/ui/button'
 import { Card } from '@/shared/ui/card'
 import { Section } from '@/shared/ui/section'
 import { Text } from '@/shared/ui/text'
-import { agendaOf, SECTION_ROWS } from '../model/agenda'
+import { SECTION_ROWS, type Agenda } from '../model/agenda'
 import { AgendaRow, TrialRow } from './agenda-row'
 
-export function AgendaSections({ commitments }: { commitments: Commitment[] }) {
-  const { t } = useTranslation('bills')
-  const today = useToday()
-  const expenses = useExpenses()
-  const agenda = useMemo(
-    () => agendaOf(expenses, commitments, today),
-    [expenses, commitments, today],
-  )
-  const trials = useMemo(() => trialsEndingSoon(commitments, today), [commitments, today])
-  const { shown, isTicked, tick } = useTicks(agenda)
-  const { overdue, next, paidToday } = shown
+const keyOf = ({ refId, date }: Entry) => `${refId} ${date}`
 
-  function row(entry: Entry) {
-    const key = `${entry.refId} ${entry.date}`
-    const toggle = () => setDueState(entry, entry.state === 'paid' ? 'due' : 'paid')
-    return (
-      <AgendaRow
-        key={key}
-        entry={entry}
-        today={today}
-        ticked={isTicked(key)}
-        onTick={() => tick(key, toggle)}
-      />
-    )
-  }
+export function AgendaSections({ agenda, today }: { agenda: Agenda; today: CalendarDate }) {
+  const { t } = useTranslation('bills')
+  const { shown, isTicked, tick } = useTicks(agenda)
+  const { overdue, trials, next, paidToday } = shown
+  const handleTick = useCallback(
+    (entry: Entry) =>
+      tick(keyOf(entry), () => setDueState(entry, entry.state === 'paid' ? 'due' : 'paid')),
+    [tick],
+  )
+  const row = (entry: Entry) => (
+    <AgendaRow
+      key={keyOf(entry)}
+      entry={entry}
+      today={today}
+      ticked={isTicked(keyOf(entry))}
+      onTick={handleTick}
+    />
+  )
 
   return (
     <>
       <Rows testID="overdue" title={t('home.overdue')} count={overdue.length} status="overdue">
         {overdue.slice(0, SECTION_ROWS).map(row)}
-      </Rows>
-      <Rows testID="trials" title={t('home.trials')} count={trials.length} status="trial">
-        {trials.slice(0, SECTION_ROWS).map((trial) => (
-          <TrialRow key={trial.refId} trial={trial} today={today} />
-        ))}
       </Rows>
       <Section
         testID="up-next"
@@ -61,9 +51,16 @@ export function AgendaSections({ commitments }: { commitments: Commitment[] }) {
           )}
         </Card>
       </Section>
-      <Rows testID="paid-today" title={t('home.paidToday')} count={paidToday.length} status="all">
-        {paidToday.map(row)}
-      </Rows>
+      <BelowFold>
+        <Rows testID="paid-today" title={t('home.paidToday')} count={paidToday.length} status="all">
+          {paidToday.map(row)}
+        </Rows>
+        <Rows testID="trials" title={t('home.trials')} count={trials.length} status="trial">
+          {trials.slice(0, SECTION_ROWS).map((trial) => (
+            <TrialRow key={trial.refId} trial={trial} today={today} />
+          ))}
+        </Rows>
+      </BelowFold>
     </>
   )
 }

@@ -1,16 +1,21 @@
+import type { CalendarDate } from '@dueday/dates'
+import type { PersonalData } from '@dueday/domain'
+import { memo, useDeferredValue } from 'react'
 import { useTranslation } from 'react-i18next'
-import { FirstBill, StoreGate, useCommitments } from '@/entities/entry'
+import { FirstBill, rememberedCommitments, StoreGate } from '@/entities/entry'
 import { VerifyEmailOffer } from '@/features/verify-email'
-import { syncNow } from '@/shared/store'
+import { useToday } from '@/shared/clock'
+import { syncNow, usePersonalData } from '@/shared/store'
+import { BelowFold } from '@/shared/ui/below-fold'
 import { TabScreen } from '@/shared/ui/tab-screen'
 import { InboxButton } from '@/widgets/inbox-button'
 import { SplitsSummary } from '@/widgets/splits-summary'
+import { agendaOf } from '../model/agenda'
 import { AgendaSections } from './agenda-sections'
 import { MonthSummary } from './month-summary'
 
 export function HomeScreen() {
   const { t } = useTranslation('bills')
-  const commitments = useCommitments()
   return (
     <TabScreen
       testID="home-screen"
@@ -19,20 +24,28 @@ export function HomeScreen() {
       onRefresh={syncNow}
     >
       <StoreGate>
-        {commitments.length === 0 ? (
-          <>
-            <SplitsSummary />
-            <FirstBill testID="home-empty" />
-          </>
-        ) : (
-          <>
-            <MonthSummary />
-            <AgendaSections commitments={commitments} />
-            <SplitsSummary />
-          </>
-        )}
-        <VerifyEmailOffer />
+        <DeferredMonth />
+        <BelowFold>
+          <SplitsSummary />
+          <VerifyEmailOffer />
+        </BelowFold>
       </StoreGate>
     </TabScreen>
   )
 }
+
+/** Adding up the month waits until the tap that changed it has been answered. */
+function DeferredMonth() {
+  return <Month data={useDeferredValue(usePersonalData())} today={useToday()} />
+}
+
+const Month = memo(function Month({ data, today }: { data: PersonalData; today: CalendarDate }) {
+  const commitments = rememberedCommitments(data, today)
+  if (commitments.length === 0) return <FirstBill testID="home-empty" />
+  return (
+    <>
+      <MonthSummary data={data} today={today} />
+      <AgendaSections agenda={agendaOf(data.expenses, commitments, today)} today={today} />
+    </>
+  )
+})

@@ -1,22 +1,19 @@
-import { monthTotals } from '@dueday/domain'
+import type { CalendarDate } from '@dueday/dates'
+import { monthTotals, type PersonalData } from '@dueday/domain'
 import { useMemo } from 'react'
 import { useTranslation } from 'react-i18next'
 import { View } from 'react-native'
 import { useUser } from '@/entities/session'
-import { useToday } from '@/shared/clock'
 import { dates } from '@/shared/lib/dates'
 import { money } from '@/shared/lib/money'
-import { usePersonalData } from '@/shared/store'
 import { Card } from '@/shared/ui/card'
 import { MoneyFigure } from '@/shared/ui/money-figure'
 import { ProgressBar } from '@/shared/ui/progress-bar'
 import { Text } from '@/shared/ui/text'
 import { summarise, type CurrencySummary } from '../model/summary'
 
-export function MonthSummary() {
+export function MonthSummary({ data, today }: { data: PersonalData; today: CalendarDate }) {
   const { t } = useTranslation('bills')
-  const data = usePersonalData()
-  const today = useToday()
   const totals = useMemo(() => monthTotals(data, today), [data, today])
   const { main, others, owed } = summarise(totals, useUser().defaultCurrency)
   const { currency } = main
