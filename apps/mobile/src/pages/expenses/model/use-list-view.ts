@@ -13,11 +13,16 @@ export function useListView(): ListViewProps {
     [],
   )
 
+  const [followed, setFollowed] = useState<string>()
+  if (linked !== followed) {
+    setFollowed(linked)
+    const status = STATUS_FILTERS.find((each) => each === linked) ?? 'all'
+    if (linked) onChange({ ...NO_FILTERS, status })
+  }
+
   useEffect(() => {
-    if (!linked) return
-    onChange({ ...NO_FILTERS, status: STATUS_FILTERS.find((each) => each === linked) ?? 'all' })
-    router.setParams({ status: undefined })
-  }, [linked, onChange])
+    if (linked) router.setParams({ status: undefined })
+  }, [linked])
 
   return { view, onChange }
 }
