@@ -2,7 +2,7 @@ import type { Money } from '@dueday/money'
 import { billPrice } from './bill'
 import { toPercent } from './proposal'
 import { carriedOver, divide, sumOf, WHOLE_PERCENT } from './shares'
-import { currentArrangement, isSeated, OWNER_SEAT, type Person, type SplitFacts } from './split'
+import { currentArrangement, isSeated, OWNER_SEAT, personKey, type Person, type SplitFacts } from './split'
 
 export interface RosterEntry<P extends Person> {
   person: P
@@ -28,4 +28,9 @@ export function rosterOf<P extends Person>(
     shareMinor: shares.get(person.id) ?? 0,
     percent: current.method === 'percent' ? toPercent(weights.get(person.id) ?? 0) : null,
   }))
+}
+
+/** One seat for each person there has been: their present one, or else their last. */
+export function latestSeats<P extends Person>({ seats }: { seats: P[] }): P[] {
+  return [...new Map([...seats, ...seats.filter(isSeated)].map((seat) => [personKey(seat), seat])).values()]
 }

@@ -199,6 +199,8 @@ export const splits = {
     nobodyElse: 'Add at least one other person',
     tooManyPeople: 'A split holds at most {{max}} people',
     runningPeriod: 'That date was shared with someone who has gone, so it can’t be divided again',
+    stale: 'Someone left or declined, or the split was edited, while you had it open. Saving again keeps the people listed here and invites any who are missing',
+    balanceChanged: 'The balance has just changed. Check it and try again',
     otherExpense: 'A split can’t move to another expense',
     notAMember: 'Nobody with this address has a share here',
     notADueDate: 'This split has no share for them on that date',

@@ -1,5 +1,6 @@
 import {
   isSeated,
+  latestSeats,
   personKey,
   rosterOf,
   type Balance,
@@ -18,14 +19,8 @@ export interface Member {
 export function membersOf(split: SplitView, balances: Map<string, Balance>): Member[] {
   const roster = split.status === 'running' ? rosterOf(split) : []
   const shares = new Map(roster.map(({ person, shareMinor }) => [person.id, shareMinor]))
-  const latest = new Map(split.seats.map((seat) => [personKey(seat), seat]))
-  for (const seat of split.seats.filter(isSeated)) latest.set(personKey(seat), seat)
-  return [...latest]
-    .map(([key, seat]) => ({
-      seat,
-      shareMinor: shares.get(seat.id) ?? null,
-      balance: balances.get(key),
-    }))
+  return latestSeats(split)
+    .map((seat) => ({ seat, shareMinor: shares.get(seat.id) ?? null, balance: balances.get(personKey(seat)) }))
     .filter(
       ({ seat, balance, shareMinor }) =>
         shareMinor !== null || balance || seat.state === 'declined',
