@@ -100,7 +100,7 @@ export async function openReplica({ user, send, deviceNow, newId, ...options }: 
   }
 
   function enqueue(newEdit: NewEdit, subject?: string) {
-    const last = queue.list().at(-1)
+    const last = state.waiting.at(-1)
     const at = Math.max(clock.now(), last?.edit.at ?? 0)
     return putEntry({
       edit: queuedEditSchema.parse({ ...newEdit, id: newId(), at, notBefore: clock.syncedAt() }),
