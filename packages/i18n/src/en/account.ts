@@ -54,8 +54,6 @@ export const account = {
     start: 'Verify',
     send: 'Send the code',
     done: 'Email verified',
-    verified: 'Verified',
-    unverified: 'Not verified',
   },
   inbox: {
     title: 'Inbox',
@@ -85,17 +83,14 @@ export const account = {
     account: 'Account',
     changePassword: 'Change password',
     setPassword: 'Set a password',
-    version: 'Dueday {{version}}',
   },
   notifications: {
-    title: 'Notifications',
-    on: 'On',
     offTitle: 'Notifications are off',
     offMessage: 'Reminders still reach your inbox, but this device won’t ring.',
     turnOn: 'Turn on notifications',
     openSettings: 'Open system settings',
     exactTitle: 'Remind on the minute',
-    exactHint: 'Allow “Alarms & reminders”, or Android may ring up to an hour late.',
+    exactHint: 'Allow “Alarms & reminders”, or Android may ring late.',
   },
   signOut: {
     action: 'Sign out',
