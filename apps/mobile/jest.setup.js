@@ -31,8 +31,9 @@ jest.mock('uniwind', () => ({
 
 require('@/shared/i18n/setup')
 
+const { act, configure } = require('@testing-library/react-native')
+const { dismissToast } = require('@/shared/lib/toasts')
+
 // The first render of a file compiles the screens it draws, which is slow on a cold cache.
-require('@testing-library/react-native').configure({ asyncUtilTimeout: 20_000 })
-afterEach(() =>
-  require('@testing-library/react-native').act(require('@/shared/lib/toasts').dismissToast),
-)
+configure({ asyncUtilTimeout: 20_000 })
+afterEach(() => act(dismissToast))

@@ -13,3 +13,6 @@ for (const [weight, url] of Object.entries(OUTFIT_BY_WEIGHT)) {
   document.fonts.add(face)
   face.load().catch(console.warn)
 }
+
+// Browsers offer service workers only on HTTPS and on localhost.
+if (!__DEV__) navigator.serviceWorker?.register('/app/service-worker.js').catch(console.warn)

@@ -34,6 +34,8 @@ export function applyFieldErrors<Values extends FieldValues>(
   }
 }
 
+const submitting = new WeakSet<object>()
+
 /** A form's submit handler. What `save` throws is shown in the form, and the values stay. */
 export function submitForm<Values extends FieldValues, Output>(
   form: UseFormReturn<Values, unknown, Output>,
@@ -45,6 +47,8 @@ export function submitForm<Values extends FieldValues, Output>(
   )
   // The keyboard's Enter key still works while the button is busy.
   return async () => {
-    if (!form.formState.isSubmitting) await submit()
+    if (submitting.has(form.control)) return
+    submitting.add(form.control)
+    await submit().finally(() => submitting.delete(form.control))
   }
 }

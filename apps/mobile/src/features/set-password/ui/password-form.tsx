@@ -6,8 +6,7 @@ import { View } from 'react-native'
 import { api, unwrap } from '@/shared/api'
 import { submitForm } from '@/shared/lib/forms'
 import { showToast } from '@/shared/lib/toasts'
-import { Button } from '@/shared/ui/button'
-import { FormError } from '@/shared/ui/form-error'
+import { FormSubmit } from '@/shared/ui/form-submit'
 import { PasswordField } from '@/shared/ui/password-field'
 
 type Props = {
@@ -54,11 +53,10 @@ export function PasswordForm({ asksForCurrent, token, onSaved }: Props) {
         autoComplete="new-password"
         onSubmitEditing={handleSubmit}
       />
-      <FormError control={form.control} />
-      <Button
+      <FormSubmit
+        control={form.control}
         testID="save-password"
         label={t('newPassword.submit')}
-        busy={form.formState.isSubmitting}
         onPress={handleSubmit}
       />
     </View>

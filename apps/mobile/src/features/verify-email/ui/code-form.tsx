@@ -8,7 +8,7 @@ import { submitForm } from '@/shared/lib/forms'
 import { showToast } from '@/shared/lib/toasts'
 import { useAction } from '@/shared/lib/use-action'
 import { Button } from '@/shared/ui/button'
-import { FormError } from '@/shared/ui/form-error'
+import { FormSubmit } from '@/shared/ui/form-submit'
 import { FormTextField } from '@/shared/ui/form-text-field'
 import { Text } from '@/shared/ui/text'
 import { redeemCode, requestCode, type SentCode } from '../api/codes'
@@ -46,12 +46,11 @@ export function CodeForm({ email, mailed, profile, onAccepted }: Props) {
         autoFocus
         onSubmitEditing={handleSubmit}
       />
-      <FormError control={form.control} />
       <View className="gap-1">
-        <Button
+        <FormSubmit
+          control={form.control}
           testID="submit-code"
           label={t('code.submit')}
-          busy={form.formState.isSubmitting}
           onPress={handleSubmit}
         />
         <Button testID="resend-code" variant="ghost" label={t('code.resend')} {...resend} />

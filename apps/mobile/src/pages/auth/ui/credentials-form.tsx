@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next'
 import { View } from 'react-native'
 import { Button } from '@/shared/ui/button'
-import { FormError } from '@/shared/ui/form-error'
+import { FormSubmit } from '@/shared/ui/form-submit'
 import { FormTextField } from '@/shared/ui/form-text-field'
 import { PasswordField } from '@/shared/ui/password-field'
 import { useCredentialsForm, type CredentialsOptions } from '../model/use-credentials-form'
@@ -49,12 +49,11 @@ export function CredentialsForm({ onSwitch, ...options }: Props) {
           onPress={() => sendCode({ forgotPassword: true })}
         />
       )}
-      <FormError control={form.control} />
       <View className="gap-2">
-        <Button
+        <FormSubmit
+          control={form.control}
           testID="submit"
           label={t(`${purpose}.submit`)}
-          busy={form.formState.isSubmitting}
           onPress={submit}
         />
         <Button

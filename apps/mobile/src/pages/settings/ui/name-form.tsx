@@ -5,8 +5,7 @@ import { useTranslation } from 'react-i18next'
 import { z } from 'zod'
 import { updateProfile } from '@/entities/session'
 import { submitForm } from '@/shared/lib/forms'
-import { Button } from '@/shared/ui/button'
-import { FormError } from '@/shared/ui/form-error'
+import { FormSubmit } from '@/shared/ui/form-submit'
 import { FormTextField } from '@/shared/ui/form-text-field'
 
 const schema = z.object({ displayName: nameSchema })
@@ -27,11 +26,10 @@ export function NameForm({ displayName, onSaved }: { displayName: string; onSave
         autoCapitalize="words"
         onSubmitEditing={handleSubmit}
       />
-      <FormError control={form.control} />
-      <Button
+      <FormSubmit
+        control={form.control}
         testID="save-name"
         label={t('common:save')}
-        busy={form.formState.isSubmitting}
         onPress={handleSubmit}
       />
     </>
