@@ -1,9 +1,10 @@
 import { en } from '@dueday/i18n'
 import createClient, { type Client } from 'openapi-fetch'
 import type { paths } from './generated/paths'
+import { REQUEST_TIMEOUT_MS } from './limits'
 import { errorSchema, type ErrorBody } from './schemas/common'
 
-export const REQUEST_TIMEOUT_MS = 15_000
+export * from './limits'
 
 export type ApiClient = Client<paths>
 

@@ -1,4 +1,4 @@
-import type { z } from 'zod'
+import type { Shape } from './shapes'
 
 /** The part of AsyncStorage that the store needs. No write of several keys is taken as atomic. */
 export interface KeyValueStorage {
@@ -35,12 +35,13 @@ export function accountStorage(storage: KeyValueStorage, userId: string) {
       .map((key) => key.slice(prefix.length))
   }
 
-  async function read<Value>(wanted: string[], schema: z.ZodType<Value>) {
+  async function read<Value>(wanted: string[], fits: Shape<Value>) {
     const values = new Map<string, Value | undefined>()
     if (wanted.length === 0) return values
     for (const [key, text] of await storage.multiGet(keysOf(wanted))) {
-      if (text !== null)
-        values.set(key.slice(prefix.length), schema.safeParse(parseJson(text)).data)
+      if (text === null) continue
+      const value = parseJson(text)
+      values.set(key.slice(prefix.length), fits(value) ? value : undefined)
     }
     return values
   }
@@ -53,8 +54,8 @@ export function accountStorage(storage: KeyValueStorage, userId: string) {
     names,
     read,
     remove,
-    readOne: async <Value>(name: string, schema: z.ZodType<Value>) =>
-      (await read([name], schema)).get(name),
+    readOne: async <Value>(name: string, fits: Shape<Value>) =>
+      (await read([name], fits)).get(name),
     write: (name: string, value: unknown) => storage.setItem(prefix + name, JSON.stringify(value)),
     clear: async (startingWith = '') => remove(await names(startingWith)),
   }

@@ -1,4 +1,4 @@
-import { MAX_EDITS_PER_SYNC } from '@dueday/api'
+import { MAX_EDITS_PER_SYNC } from '@dueday/api/client'
 import type { QueueEntry } from './edit-queue'
 
 /** At 3 bytes a character this is still under the server's 1 MB a request. */

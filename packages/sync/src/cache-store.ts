@@ -4,16 +4,19 @@
 // tab left an older shard, the next sync starts from that shard's cursor and mends it.
 import type { RecordKind } from '@dueday/api'
 import type { Expense } from '@dueday/domain'
-import { z } from 'zod'
 import type { AccountStorage } from './account-storage'
 import { packExpense, unpackExpense, type PackedExpense } from './packed-expense'
 import { EMPTY_CACHE, RECORD_KINDS, recordsOf, type Cache, type Records } from './records'
+import { isInteger, isObject, shaped } from './shapes'
 
 const PREFIX = 'cache:'
 const HEAD = `${PREFIX}head`
 
-const headSchema = z.object({ cursor: z.int(), shards: z.record(z.string(), z.int()) })
-const shardSchema = z.object({ cursor: z.int(), rows: z.custom<unknown[]>(Array.isArray) })
+type Head = { cursor: number; shards: Record<string, number> }
+type Shard = { cursor: number; rows: unknown[] }
+
+const isHead = shaped<Head>({ cursor: isInteger, shards: isObject })
+const isShard = shaped<Shard>({ cursor: isInteger, rows: Array.isArray })
 
 type Row = { id: string }
 
@@ -45,12 +48,12 @@ export function cacheStore(storage: AccountStorage) {
   const unwritten = new Set<string>()
 
   async function load(): Promise<{ cache: Cache; damaged: boolean }> {
-    const heads = await storage.read([HEAD], headSchema)
+    const heads = await storage.read([HEAD], isHead)
     const head = heads.get(HEAD)
     if (!head) return { cache: EMPTY_CACHE, damaged: heads.has(HEAD) }
 
     expected = head.shards
-    const shards = await storage.read(Object.keys(expected), shardSchema)
+    const shards = await storage.read(Object.keys(expected), isShard)
     const byKind = new Map(RECORD_KINDS.map((kind) => [kind, new Map<string, Row>()]))
     let { cursor } = head
     let damaged = false

@@ -1,22 +1,31 @@
-import { errorSchema, queuedEditSchema, type QueuedEdit } from '@dueday/api'
-import { z } from 'zod'
+import type { ErrorBody, QueuedEdit } from '@dueday/api'
 import type { AccountStorage } from './account-storage'
+import { isInteger, isObject, isText, shaped } from './shapes'
 
 export const EDIT_PREFIX = 'edit:'
 
-const entrySchema = z.object({
+export interface QueueEntry {
   /** Its `at` is by the server's clock, as well as the device knew it then. */
-  edit: queuedEditSchema,
+  edit: QueuedEdit
   /** By the device's own clock, and rising from each edit to the next. */
-  madeAt: z.int(),
+  madeAt: number
   /** The user's date when it was made. */
-  on: z.string(),
+  on: string
   /** The bill's name then, for the message if the edit is refused. */
-  subject: z.string().optional(),
+  subject?: string
   /** A refused edit is kept, and not sent, until the user retries or discards it. */
-  refusal: errorSchema.optional(),
-})
-export type QueueEntry = z.output<typeof entrySchema>
+  refusal?: ErrorBody
+}
+
+/** Enough to replay it. Whether its values are allowed is for the server to say. */
+function isEdit(edit: unknown): boolean {
+  if (!isObject(edit) || !isText(edit.id) || !isInteger(edit.at)) return false
+  if (edit.kind === 'read') return Array.isArray(edit.ids)
+  if (edit.kind === 'mark') return Array.isArray(edit.dates)
+  return edit.kind === 'delete' || isObject(edit.fields)
+}
+
+const isEntry = shaped<QueueEntry>({ edit: isEdit, madeAt: isInteger, on: isText })
 
 type Unstamped<Edit> = Edit extends unknown ? Omit<Edit, 'id' | 'at' | 'notBefore'> : never
 export type NewEdit = Unstamped<QueuedEdit>
@@ -47,7 +56,7 @@ export function editQueue(storage: AccountStorage) {
       }
       const unknown = [...names].filter((name) => !entries.has(name))
       const unreadable: string[] = []
-      for (const [name, entry] of await storage.read(unknown, entrySchema)) {
+      for (const [name, entry] of await storage.read(unknown, isEntry)) {
         if (entry) keep(entry)
         else unreadable.push(name)
       }

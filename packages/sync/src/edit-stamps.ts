@@ -1,4 +1,5 @@
-import { REQUEST_TIMEOUT_MS, type QueuedEdit } from '@dueday/api'
+import type { QueuedEdit } from '@dueday/api'
+import { REQUEST_TIMEOUT_MS } from '@dueday/api/client'
 
 /** A difference under this is the request's time on its way, and says nothing about the clock. */
 const LONGEST_TRANSIT_MS = 2 * REQUEST_TIMEOUT_MS

@@ -1,13 +1,6 @@
-import {
-  syncedRecordSchemas,
-  type RecordKind,
-  type SyncedRecords,
-  type SyncResponse,
-} from '@dueday/api'
+import type { RecordKind, SyncedRecords, SyncResponse } from '@dueday/api'
 
 export const MAX_KEPT_NOTIFICATIONS = 500
-
-export const RECORD_KINDS = Object.keys(syncedRecordSchemas) as RecordKind[]
 
 /** Never changed in place: a kind or a record that did not change keeps its identity. */
 export type Records = { readonly [Kind in RecordKind]: ReadonlyMap<string, SyncedRecords[Kind]> }
@@ -18,11 +11,23 @@ export interface Cache {
   records: Records
 }
 
+export const NO_RECORDS: Records = {
+  user: new Map(),
+  expense: new Map(),
+  notification: new Map(),
+  split: new Map(),
+  subscription: new Map(),
+  budget: new Map(),
+  attachment: new Map(),
+}
+
+export const RECORD_KINDS = Object.keys(NO_RECORDS) as RecordKind[]
+
 export function recordsOf(build: (kind: RecordKind) => ReadonlyMap<string, unknown>): Records {
   return Object.fromEntries(RECORD_KINDS.map((kind) => [kind, build(kind)])) as Records
 }
 
-export const EMPTY_CACHE: Cache = { cursor: 0, records: recordsOf(() => new Map()) }
+export const EMPTY_CACHE: Cache = { cursor: 0, records: NO_RECORDS }
 
 function withoutOldNotifications(records: Records): Records {
   if (records.notification.size <= MAX_KEPT_NOTIFICATIONS) return records

@@ -1,7 +1,7 @@
 // A device's copy of one account: the server's records, and a queue of edits replayed over them.
 // An edit is stored before it shows, and leaves the queue only once the records that hold its
 // result are stored. A crash between the two sends it again, which the server ignores.
-import { queuedEditSchema, type SyncRequest, type SyncResponse, type User } from '@dueday/api'
+import type { SyncRequest, SyncResponse, User } from '@dueday/api'
 import { localDate } from '@dueday/dates'
 import { accountStorage, type KeyValueStorage } from './account-storage'
 import { nextBatch } from './batch'
@@ -9,9 +9,9 @@ import { cacheStore } from './cache-store'
 import { editQueue, type NewEdit, type QueueEntry } from './edit-queue'
 import { inTurn } from './in-turn'
 import { puller } from './pull'
-import { withChanges, type Records } from './records'
+import { NO_RECORDS, withChanges, type Records } from './records'
 import { openServerClock } from './server-clock'
-import { NO_RECORDS, replay } from './view'
+import { replay } from './view'
 
 export interface ReplicaOptions {
   /** As of sign-in. It serves until the cache holds a newer profile. */
@@ -103,7 +103,7 @@ export async function openReplica({ user, send, deviceNow, newId, ...options }: 
     const last = state.waiting.at(-1)
     const at = Math.max(clock.now(), last?.edit.at ?? 0)
     return putEntry({
-      edit: queuedEditSchema.parse({ ...newEdit, id: newId(), at, notBefore: clock.syncedAt() }),
+      edit: { ...newEdit, id: newId(), at, notBefore: clock.syncedAt() },
       madeAt: Math.max(deviceNow(), (last?.madeAt ?? 0) + 1),
       on: localDate(clock.now(), state.user.timeZone),
       subject,

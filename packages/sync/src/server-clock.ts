@@ -1,13 +1,16 @@
-import { z } from 'zod'
 import type { AccountStorage } from './account-storage'
+import { isInteger, shaped } from './shapes'
 
 const NAME = 'clock'
 
-const readingSchema = z.object({ offset: z.int(), syncedAt: z.int() })
+const isReading = shaped<{ offset: number; syncedAt: number }>({
+  offset: isInteger,
+  syncedAt: isInteger,
+})
 
 /** The device's clock, corrected by the server's at each sync. */
 export async function openServerClock(storage: AccountStorage, deviceNow: () => number) {
-  let reading = (await storage.readOne(NAME, readingSchema)) ?? { offset: 0, syncedAt: 0 }
+  let reading = (await storage.readOne(NAME, isReading)) ?? { offset: 0, syncedAt: 0 }
   const corrected = (deviceTime: number) => deviceTime + reading.offset
 
   return {

@@ -1,9 +1,7 @@
 import type { RecordKind, SyncedRecords } from '@dueday/api'
 import { applyExpenseEdit, type Expense } from '@dueday/domain'
 import type { QueueEntry } from './edit-queue'
-import { EMPTY_CACHE, RECORD_KINDS, type Records } from './records'
-
-export const NO_RECORDS = EMPTY_CACHE.records
+import { RECORD_KINDS, type Records } from './records'
 
 const lists = new WeakMap<object, unknown[]>()
 

@@ -1,5 +1,6 @@
 import { PAYMENT_STATES } from '@dueday/domain'
 import { z } from 'zod'
+import { MAX_EDITS_PER_SYNC } from '../limits'
 import { userSchema } from './accounts'
 import { attachmentSchema } from './attachments'
 import { payerSubscriptionSchema } from './billing'
@@ -8,8 +9,6 @@ import { amountSchema, dateSchema, errorSchema, idSchema } from './common'
 import { expenseFieldsSchema, expenseRecordSchema } from './expenses'
 import { notificationIdsSchema, notificationSchema } from './notifications'
 import { splitViewSchema } from './splits'
-
-export const MAX_EDITS_PER_SYNC = 200
 
 /** Every kind of record that a phone keeps. */
 export const syncedRecordSchemas = {

@@ -1,2 +1,2 @@
-export { ledgerSchema, type Ledger } from './ledger'
-export { reviewReminders, type ScheduledReminder } from './review'
+export { isLedger, type Ledger } from './ledger'
+export { reviewReminders } from './review'

@@ -1,7 +1,7 @@
 import type { Notification } from '@dueday/api'
 import { DAY_MS, localDate } from '@dueday/dates'
 import { plannedAlerts, type PersonalData } from '@dueday/domain'
-import { z } from 'zod'
+import { isObject, shaped } from '../shapes'
 
 /** Longer than the longest lead time, after which a key cannot be planned again. */
 const REMEMBERED_MS = 35 * DAY_MS
@@ -9,13 +9,14 @@ const REMEMBERED_MS = 35 * DAY_MS
 const NEWS_MS = 7 * DAY_MS
 
 /** What one phone has shown and will show. */
-export const ledgerSchema = z.object({
+export interface Ledger {
   /** When each key was shown, by the server's clock. */
-  shown: z.record(z.string(), z.number()),
+  shown: Record<string, number>
   /** `ringsAt` is by the device's clock, which is the one that its alarms follow. */
-  pending: z.array(z.object({ id: z.string(), ringsAt: z.number(), keys: z.array(z.string()) })),
-})
-export type Ledger = z.output<typeof ledgerSchema>
+  pending: { id: string; ringsAt: number; keys: string[] }[]
+}
+
+export const isLedger = shaped<Ledger>({ shown: isObject, pending: Array.isArray })
 
 /** The keys still worth remembering, with `keys` added. */
 export function withShown(shown: Ledger['shown'], keys: string[], now: number): Ledger['shown'] {

@@ -5,7 +5,7 @@ import { stillNews, unshownAlerts, withShown, type Ledger } from './ledger'
 import { planReminders, type Reminder } from './plan'
 import { reminderInstant } from './reminder-instant'
 
-export type ScheduledReminder = Reminder & Ledger['pending'][number]
+type ScheduledReminder = Reminder & Ledger['pending'][number]
 
 export interface ReviewInput {
   data: PersonalData

@@ -1,4 +1,4 @@
-import { createApiClient, type ApiError } from '@dueday/api'
+import { createApiClient, type ApiError } from '@dueday/api/client'
 import { API_URL } from './api-url'
 
 type Authorization = { token: string; onRefused: (error: ApiError) => void }

@@ -1,5 +1,4 @@
-import type { Replica } from '@dueday/sync'
-import { z } from 'zod'
+import { isText, type Replica } from '@dueday/sync'
 import { deviceTimeZone } from '@/shared/config/device'
 import { updateProfile } from '../api/profile'
 
@@ -11,7 +10,7 @@ const NOTE = 'zone'
  */
 export async function followTimeZone(replica: Replica) {
   const timeZone = deviceTimeZone()
-  const last = await replica.readNote(NOTE, z.string())
+  const last = await replica.readNote(NOTE, isText)
   if (last === timeZone) return
   if (last) await updateProfile({ timeZone })
   await replica.writeNote(NOTE, timeZone)

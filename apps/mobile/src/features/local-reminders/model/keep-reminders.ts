@@ -1,11 +1,4 @@
-import {
-  inTurn,
-  ledgerSchema,
-  listOf,
-  reviewReminders,
-  type Ledger,
-  type Replica,
-} from '@dueday/sync'
+import { inTurn, isLedger, listOf, reviewReminders, type Ledger, type Replica } from '@dueday/sync'
 import { AppState } from 'react-native'
 import { personalDataOf } from '@/shared/store'
 import { clearAll, setPending, showNow } from '../api/notifications'
@@ -28,7 +21,7 @@ export function keepReminders(replica: Replica): () => void {
   let stopped = false
 
   async function review() {
-    ledger ??= await replica.readNote(LEDGER, ledgerSchema)
+    ledger ??= await replica.readNote(LEDGER, isLedger)
     const allowed = (await readPermission()) === 'granted'
     if (stopped) return
     const state = replica.getState()
