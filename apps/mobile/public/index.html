@@ -8,6 +8,6 @@
   </head>
   <body>
     <noscript>Dueday needs JavaScript.</noscript>
-    <div id="root"></div>
+    <div id="root" role="main"></div>
   </body>
 </html>

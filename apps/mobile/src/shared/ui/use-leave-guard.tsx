@@ -1,7 +1,9 @@
-import { useNavigation } from 'expo-router'
-import { usePreventRemove, type NavigationAction } from 'expo-router/react-navigation'
-import { useRef, useState } from 'react'
+import { useFocusEffect, useNavigation } from 'expo-router'
+import { usePreventRemove } from 'expo-router/react-navigation'
+import { useCallback, useRef, useState } from 'react'
 import { useTranslation } from 'react-i18next'
+import { goBack } from '@/shared/lib/go-back'
+import { holdBrowserExits } from '@/shared/lib/hold-browser-exits'
 import { ConfirmSheet } from './confirm-sheet'
 
 /**
@@ -11,13 +13,33 @@ import { ConfirmSheet } from './confirm-sheet'
 export function useLeaveGuard(isDirty: boolean) {
   const { t } = useTranslation('common')
   const navigation = useNavigation()
-  const [held, setHeld] = useState<NavigationAction>()
+  const [held, setHeld] = useState<{ leave: () => void }>()
   const isAllowed = useRef(false)
 
   usePreventRemove(isDirty, ({ data }) => {
-    if (isAllowed.current) navigation.dispatch(data.action)
-    else setHeld(data.action)
+    const leave = () => navigation.dispatch(data.action)
+    if (isAllowed.current) leave()
+    else setHeld({ leave })
   })
+
+  useFocusEffect(
+    useCallback(() => {
+      if (!isDirty) return undefined
+      return holdBrowserExits(() => {
+        if (!isAllowed.current) setHeld({ leave: goBack })
+        return !isAllowed.current
+      })
+    }, [isDirty]),
+  )
+
+  function allowLeave() {
+    isAllowed.current = true
+  }
+
+  function handleDiscard() {
+    allowLeave()
+    held?.leave()
+  }
 
   const leaveSheet = (
     <ConfirmSheet
@@ -28,14 +50,10 @@ export function useLeaveGuard(isDirty: boolean) {
       message={t('leave.message')}
       confirmLabel={t('leave.discard')}
       cancelLabel={t('leave.stay')}
-      onConfirm={() => held && navigation.dispatch(held)}
+      onConfirm={handleDiscard}
       onClose={() => setHeld(undefined)}
     />
   )
-
-  function allowLeave() {
-    isAllowed.current = true
-  }
 
   return { leaveSheet, allowLeave }
 }
