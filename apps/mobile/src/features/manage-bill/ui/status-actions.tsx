@@ -10,10 +10,11 @@ import { Notice } from '@/shared/ui/notice'
 type Props = { id: string; name: string; status: ExpenseStatus }
 
 async function changeStatus(bill: Props, status: Exclude<ExpenseStatus, 'trial'>) {
+  const before = bill.status === 'trial' ? 'active' : bill.status
   try {
     await editExpense(bill.id, { status })
     showToast(translate(`bills:manage.done.${status}`, { name: bill.name }), {
-      onUndo: () => editExpense(bill.id, { status: bill.status }),
+      onUndo: () => editExpense(bill.id, { status: before }),
     })
   } catch (error) {
     showError(error)
