@@ -1,5 +1,5 @@
 import type { Expense } from '@dueday/domain'
-import { useState } from 'react'
+import { useMemo, useState } from 'react'
 import type { UseFormReturn } from 'react-hook-form'
 import { createExpense, editExpense, markDueDates, useExpense } from '@/entities/expense'
 import { useReminderPermission } from '@/features/local-reminders'
@@ -21,7 +21,10 @@ export function useSaveExpense(
   const permission = useReminderPermission()
   const [saved, setSaved] = useState(opened)
   const expense = useExpense(saved?.id)
-  const original = saved && expense ? { expense, fields: saved.fields } : undefined
+  const original = useMemo(
+    () => saved && expense && { expense, fields: saved.fields },
+    [saved, expense],
+  )
 
   async function save(fields: FormFields) {
     const { changes, correction, marks } = planSave(

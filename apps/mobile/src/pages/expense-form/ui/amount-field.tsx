@@ -1,4 +1,4 @@
-import { useState } from 'react'
+import { memo, useState } from 'react'
 import { useController } from 'react-hook-form'
 import { useTranslation } from 'react-i18next'
 import { useToday } from '@/shared/clock'
@@ -14,7 +14,13 @@ import { NewSharesPreview } from '@/widgets/new-shares-preview'
 import type { FormControl } from '../model/form-schema'
 import type { Original } from '../model/save-plan'
 
-export function AmountField({ control, original }: { control: FormControl; original?: Original }) {
+export const AmountField = memo(function AmountField({
+  control,
+  original,
+}: {
+  control: FormControl
+  original?: Original
+}) {
   const { t } = useTranslation('bills')
   const today = useToday()
   const amount = fieldProps(useController({ control, name: 'amount' }))
@@ -52,7 +58,7 @@ export function AmountField({ control, original }: { control: FormControl; origi
       )}
     </>
   )
-}
+})
 
 function CurrencyButton({ value, onChange }: { value: string; onChange: (code: string) => void }) {
   const { t } = useTranslation('bills')

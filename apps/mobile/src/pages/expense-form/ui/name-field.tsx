@@ -1,3 +1,4 @@
+import { memo } from 'react'
 import { useController, type UseFormReturn } from 'react-hook-form'
 import { useTranslation } from 'react-i18next'
 import { fieldProps } from '@/shared/lib/forms'
@@ -7,7 +8,7 @@ import { suggestCategory } from '../model/suggest-category'
 
 type Props = { form: UseFormReturn<FormValues, unknown, FormFields>; isNew: boolean }
 
-export function NameField({ form, isNew }: Props) {
+export const NameField = memo(function NameField({ form, isNew }: Props) {
   const { t } = useTranslation('bills')
   const field = fieldProps(useController({ control: form.control, name: 'name' }))
 
@@ -32,4 +33,4 @@ export function NameField({ form, isNew }: Props) {
       onChange={handleChange}
     />
   )
-}
+})

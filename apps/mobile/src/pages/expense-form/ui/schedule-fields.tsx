@@ -1,5 +1,6 @@
 import type { CalendarDate } from '@dueday/dates'
 import { CYCLES } from '@dueday/domain'
+import { memo } from 'react'
 import { useController } from 'react-hook-form'
 import { useTranslation } from 'react-i18next'
 import { View } from 'react-native'
@@ -9,7 +10,13 @@ import { FormTextField } from '@/shared/ui/form-text-field'
 import { SelectField } from '@/shared/ui/select-field'
 import type { FormControl } from '../model/form-schema'
 
-export function ScheduleFields({ control, today }: { control: FormControl; today: CalendarDate }) {
+export const ScheduleFields = memo(function ScheduleFields({
+  control,
+  today,
+}: {
+  control: FormControl
+  today: CalendarDate
+}) {
   const { t } = useTranslation('bills')
   const cycle = fieldProps(useController({ control, name: 'cycle' }))
   const startDate = fieldProps(useController({ control, name: 'startDate' }))
@@ -42,4 +49,4 @@ export function ScheduleFields({ control, today }: { control: FormControl; today
       )}
     </>
   )
-}
+})

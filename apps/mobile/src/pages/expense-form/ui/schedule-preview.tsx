@@ -1,6 +1,6 @@
 import { localTime, type CalendarDate } from '@dueday/dates'
 import { nextDue } from '@dueday/domain'
-import { useMemo } from 'react'
+import { memo, useMemo } from 'react'
 import { useController, useWatch } from 'react-hook-form'
 import { useTranslation } from 'react-i18next'
 import { View } from 'react-native'
@@ -19,7 +19,7 @@ import { planSave, type Original } from '../model/save-plan'
 type Props = { control: FormControl; original?: Original; today: CalendarDate }
 
 /** What saving would bring, worked out by the rules that will run afterwards. */
-export function SchedulePreview({ control, original, today }: Props) {
+export const SchedulePreview = memo(function SchedulePreview({ control, original, today }: Props) {
   const { t } = useTranslation('bills')
   const { timeZone, reminderHour, defaultCurrency } = useUser()
   const notifications = useNotifications()
@@ -88,4 +88,4 @@ export function SchedulePreview({ control, original, today }: Props) {
       />
     </View>
   )
-}
+})
