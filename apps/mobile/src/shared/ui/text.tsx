@@ -21,7 +21,7 @@ export function Text({ variant = 'body', className, ...props }: Props) {
   return (
     <NativeText
       maxFontSizeMultiplier={MAX_SCALE[variant] ?? 2}
-      className={cn('font-sans text-ink', VARIANTS[variant], className)}
+      className={cn('min-w-0 font-sans text-ink', VARIANTS[variant], className)}
       {...props}
     />
   )
