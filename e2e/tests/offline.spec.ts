@@ -9,7 +9,7 @@ const namesOf = async (owner: Account) =>
 async function goOffline(page: Page) {
   await page.evaluate(() => navigator.serviceWorker.ready)
   await page.context().setOffline(true)
-  await expect(page.getByTestId('offline-banner')).toContainText('You’re offline')
+  await expect(page.getByTestId('offline-banner')).toContainText("You're offline")
 }
 
 async function reconnect(page: Page) {

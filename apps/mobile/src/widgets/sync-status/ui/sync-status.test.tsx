@@ -31,7 +31,7 @@ test('the banner counts waiting edits, and goes when the network returns', async
   await addBill()
   await addBill()
   await report(false)
-  expect(screen.getByText('You’re offline')).toBeOnTheScreen()
+  expect(screen.getByText("You're offline")).toBeOnTheScreen()
   expect(screen.getByText('2 edits waiting')).toBeOnTheScreen()
 
   server.acceptsEdits = true
@@ -41,7 +41,7 @@ test('the banner counts waiting edits, and goes when the network returns', async
 })
 
 test.each([
-  [502, 'You’re offline'],
+  [502, "You're offline"],
   [500, 'Can’t sync right now'],
 ])('an answer of %i shows as “%s” until a retry works', async (status, text) => {
   server.failure = [status, 'Trouble']
@@ -60,7 +60,7 @@ test('a refused edit is shown with its reason until it is discarded', async () =
   await addBill()
 
   await press('Review')
-  expect(screen.getByText('Adding Rent')).toBeOnTheScreen()
+  expect(screen.getByText('Adding “Rent”')).toBeOnTheScreen()
   expect(screen.getByText('There are too many bills.')).toBeOnTheScreen()
   await press('Discard')
 
