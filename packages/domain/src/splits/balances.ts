@@ -1,13 +1,8 @@
 import { FIRST_DATE, laterDate, type CalendarDate } from '@dueday/dates'
 import { totalsByCurrency, type Money } from '@dueday/money'
-import { debtsOf, type Line } from './lines'
+import { debtsOf, netAmounts, type Line } from './lines'
 import { periodsFrom } from './periods'
 import { isFormer, personKey, seatsOf, type Person, type SplitFacts } from './split'
-
-/** Sums for each currency, without those that come to nothing. */
-export function netAmounts(amounts: Iterable<Money>): Money[] {
-  return totalsByCurrency(amounts).filter(({ amountMinor }) => amountMinor !== 0)
-}
 
 /**
  * The lines that make up balances. A share counts from its due date on, and earlier only where

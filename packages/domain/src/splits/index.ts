@@ -1,7 +1,7 @@
 export * from './balances'
 export { billFields, billOf, billPrice, comingDate, runningDate, type Bill } from './bill'
 export * from './changes'
-export { debtsOf, type Line } from './lines'
+export { netAmounts, type Line } from './lines'
 export * from './periods'
 export * from './proposal'
 export * from './roster'

@@ -22,6 +22,11 @@ export interface Line {
   strays: Money[]
 }
 
+/** Sums for each currency, without those that come to nothing. */
+export function netAmounts(amounts: Iterable<Money>): Money[] {
+  return totalsByCurrency(amounts).filter(({ amountMinor }) => amountMinor !== 0)
+}
+
 /** Seats that never agreed to pay, or whose person is gone for good. */
 export function excusedSeats(seats: Person[]): Set<number> {
   return new Set(seats.filter((seat) => !isSeated(seat) && !isFormer(seat)).map(({ id }) => id))
@@ -29,6 +34,7 @@ export function excusedSeats(seats: Person[]): Set<number> {
 
 function lineOf(seat: number, share: number, currency: string, own: Transfer[], excused: boolean) {
   const payments = own.filter(({ kind }) => kind === 'paid')
+  const foreign = payments.filter((payment) => payment.currency !== currency)
   const total = (transfers: Transfer[]) =>
     sumOf(transfers.filter((one) => one.currency === currency).map((one) => one.amountMinor))
   const paidMinor = total(payments)
@@ -45,9 +51,7 @@ function lineOf(seat: number, share: number, currency: string, own: Transfer[], 
     waivedMinor,
     owedMinor: shareMinor - paidMinor - waivedMinor,
     paidAt: payments[0]?.at ?? null,
-    strays: totalsByCurrency(payments).filter(
-      (paid) => paid.currency !== currency && paid.amountMinor !== 0,
-    ),
+    strays: foreign.length > 0 ? netAmounts(foreign) : [],
   }
 }
 

@@ -2,7 +2,7 @@
 // changing one, by its owner, a member or an edit of its bill, can forget somebody.
 import type { CalendarDate } from '@dueday/dates'
 import type { Alert, AlertSubject, AlertType } from '../alerts'
-import { balancesOf } from './balances'
+import { balancesOf, type Balance } from './balances'
 import { billFields, billPrice, comingDate } from './bill'
 import { periodOn } from './periods'
 import { rosterOf } from './roster'
@@ -67,6 +67,9 @@ function alteredDates(before: SplitFacts, after: SplitFacts, today: CalendarDate
     }))
 }
 
+/** Skipping a long backlog in one step is no reason for a mail about each of its dates. */
+const MOST_DATES_TOLD = 3
+
 function dateNews(seat: Person, dates: ReturnType<typeof alteredDates>): Told[] {
   return dates.slice(-MOST_DATES_TOLD).flatMap(({ date, then, now }): Told[] => {
     const [was = 0, shareMinor = 0] = [then, now].map(
@@ -81,9 +84,6 @@ function dateNews(seat: Person, dates: ReturnType<typeof alteredDates>): Told[] 
     ]
   })
 }
-
-/** Skipping a long backlog in one step is no reason for a mail about each of its dates. */
-const MOST_DATES_TOLD = 3
 
 const STATUS_MESSAGES = {
   active: 'splitResumed',
@@ -111,15 +111,12 @@ function termsNews(seat: Person, before: Snapshot, after: Snapshot): Told[] {
   return moved && after.coming ? told('splitRescheduled', { date: after.coming }) : []
 }
 
-function exitNews(seat: Person, before: SplitFacts, after: SplitFacts, today: CalendarDate): Told {
+function exitNews(seat: Person, after: SplitFacts, balances: Map<string, Balance>): Told {
   if (seat.state === 'withdrawn') return { type: 'split_ended', message: 'splitWithdrawn' }
   const message = { running: 'splitRemoved', ended: 'splitEnded', deleted: 'splitDeleted' }[
     after.status
   ]
-  const balance = balancesOf(after.status === 'deleted' ? before : after, today).get(
-    personKey(seat),
-  )
-  const owed = balance?.amounts.find(({ amountMinor }) => amountMinor > 0)
+  const owed = balances.get(personKey(seat))?.amounts.find(({ amountMinor }) => amountMinor > 0)
   return { type: 'split_ended', message: owed ? `${message}Owing` : message, params: { ...owed } }
 }
 
@@ -134,6 +131,9 @@ const ANSWERS: Partial<Record<Person['state'], string>> = {
 export function newsOf(before: SplitFacts, after: SplitFacts, today: CalendarDate) {
   const [then, now] = [snapshot(before, today), snapshot(after, today)]
   const dates = alteredDates(before, after, today)
+  let balances: Map<string, Balance> | undefined
+  const lastBalances = () =>
+    (balances ??= balancesOf(after.status === 'deleted' ? before : after, today))
   const alerts: { userId: string; alert: Alert }[] = []
   const tell = (userId: string | null, ...news: Told[]) => {
     for (const told of news) {
@@ -161,9 +161,9 @@ export function newsOf(before: SplitFacts, after: SplitFacts, today: CalendarDat
     } else if (isSeated(seat)) {
       tell(seat.userId, ...termsNews(seat, then, now), ...dateNews(seat, dates))
     } else if (was && isSeated(was)) {
-      tell(seat.userId, exitNews(seat, before, after, today))
+      tell(seat.userId, exitNews(seat, after, lastBalances()))
     } else if (isFormer(seat) && after.status === 'deleted' && before.status !== 'deleted') {
-      const news = exitNews(seat, before, after, today)
+      const news = exitNews(seat, after, lastBalances())
       if (news.message.endsWith('Owing')) tell(seat.userId, news)
     } else if (isFormer(seat)) {
       tell(seat.userId, ...dateNews(seat, dates))

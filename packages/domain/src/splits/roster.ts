@@ -2,7 +2,14 @@ import type { Money } from '@dueday/money'
 import { billPrice } from './bill'
 import { toPercent } from './proposal'
 import { carriedOver, divide, sumOf, WHOLE_PERCENT } from './shares'
-import { currentArrangement, isSeated, OWNER_SEAT, personKey, type Person, type SplitFacts } from './split'
+import {
+  currentArrangement,
+  isSeated,
+  OWNER_SEAT,
+  personKey,
+  type Person,
+  type SplitFacts,
+} from './split'
 
 export interface RosterEntry<P extends Person> {
   person: P
@@ -32,5 +39,9 @@ export function rosterOf<P extends Person>(
 
 /** One seat for each person there has been: their present one, or else their last. */
 export function latestSeats<P extends Person>({ seats }: { seats: P[] }): P[] {
-  return [...new Map([...seats, ...seats.filter(isSeated)].map((seat) => [personKey(seat), seat])).values()]
+  return [
+    ...new Map(
+      [...seats, ...seats.filter(isSeated)].map((seat) => [personKey(seat), seat]),
+    ).values(),
+  ]
 }

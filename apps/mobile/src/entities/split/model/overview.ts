@@ -57,7 +57,8 @@ export function overviewOf(views: SplitView[], userId: string, now: number): Ove
   }
 
   const dealings = [...byPerson.values()]
-  const amounts = dealings.flatMap((dealing) => dealing.amounts)
+  // Not netted across bills, so that the total is the one that Home shows.
+  const amounts = dealings.flatMap((dealing) => dealing.splits.flatMap((one) => one.amounts))
   const positive = (all: Money[]) => totalsByCurrency(all.filter((one) => one.amountMinor > 0))
   return {
     invitations: current.filter(isInvitation),

@@ -20,7 +20,11 @@ export function membersOf(split: SplitView, balances: Map<string, Balance>): Mem
   const roster = split.status === 'running' ? rosterOf(split) : []
   const shares = new Map(roster.map(({ person, shareMinor }) => [person.id, shareMinor]))
   return latestSeats(split)
-    .map((seat) => ({ seat, shareMinor: shares.get(seat.id) ?? null, balance: balances.get(personKey(seat)) }))
+    .map((seat) => ({
+      seat,
+      shareMinor: shares.get(seat.id) ?? null,
+      balance: balances.get(personKey(seat)),
+    }))
     .filter(
       ({ seat, balance, shareMinor }) =>
         shareMinor !== null || balance || seat.state === 'declined',

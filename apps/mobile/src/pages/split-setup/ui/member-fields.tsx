@@ -1,6 +1,5 @@
 import { emailSchema } from '@dueday/api'
 import type { SplitMethod } from '@dueday/domain'
-import { decimalsOf } from '@dueday/money'
 import { useState } from 'react'
 import { useController, type Control } from 'react-hook-form'
 import { useTranslation } from 'react-i18next'
@@ -13,10 +12,12 @@ import { Text } from '@/shared/ui/text'
 import { TextField } from '@/shared/ui/text-field'
 import type { MemberReview } from '../model/review'
 import type { SplitValues } from '../model/values'
+import { WeightField } from './weight-field'
 
 type Props = {
   control: Control<SplitValues>
   index: number
+  /** `null` for someone who is being added. */
   name: string | null
   method: SplitMethod
   currency: string
@@ -31,11 +32,14 @@ export function MemberFields(props: Props) {
   const { field } = useController({ control, name: `members.${index}.email` })
   // An address is unfinished while it is first typed, which is no mistake yet.
   const [wasLeft, setWasLeft] = useState(field.value !== '')
+  const isJudged = wasLeft || emailSchema.safeParse(field.value).success
+  const isNew = name === null
   const person = index === 0 ? t('you') : (name ?? field.value)
   const shareMinor = review?.shareMinor ?? null
-  const share = (
-    <Text testID={`share-${index}`} variant="strong" className="shrink text-right">
-      {shareMinor === null ? '' : money.format(shareMinor, currency)}
+
+  const share = shareMinor !== null && (
+    <Text testID={`share-${index}`} variant="strong" className="text-right">
+      {money.format(shareMinor, currency)}
     </Text>
   )
   const removeButton = index > 0 && (
@@ -43,11 +47,11 @@ export function MemberFields(props: Props) {
       testID={`remove-${index}`}
       icon="close"
       color="muted"
-      className="-mr-2"
       label={person ? t('setup.remove', { person }) : t('setup.removeBlank')}
       onPress={onRemove}
     />
   )
+  const removeSlot = <View className="-mx-2 w-11">{!isNew && removeButton}</View>
 
   function handleBlur() {
     setWasLeft(true)
@@ -56,80 +60,48 @@ export function MemberFields(props: Props) {
 
   return (
     <View className={cn('gap-2 py-3', index > 0 && 'border-t border-subtle')}>
-      {name === null ? (
+      {isNew && (
         <TextField
           ref={field.ref}
           testID={`email-${index}`}
           label={t('setup.email')}
-          placeholder="name@example.com"
+          placeholder={t('setup.emailExample')}
           inputMode="email"
           autoCapitalize="none"
           autoComplete="off"
           autoCorrect={false}
           value={field.value}
-          error={
-            wasLeft || emailSchema.safeParse(field.value).success ? review?.emailError : undefined
-          }
-          trailing={<View className="pr-2">{removeButton}</View>}
+          error={isJudged ? review?.emailError : undefined}
+          trailing={removeButton}
           onChange={field.onChange}
           onBlur={handleBlur}
         />
+      )}
+      {method === 'equal' ? (
+        share && (
+          <View className="flex-row items-center gap-3">
+            {!isNew && <Avatar name={name} />}
+            <Text
+              numberOfLines={2}
+              className={cn('min-w-0 flex-1', isNew ? 'text-muted' : 'font-medium')}
+            >
+              {isNew ? t('setup.fixed') : person}
+            </Text>
+            {share}
+            {removeSlot}
+          </View>
+        )
       ) : (
-        <View className="flex-row items-center gap-3">
-          <Avatar name={name} />
-          <Text numberOfLines={2} className="flex-1 font-medium">
-            {person}
-          </Text>
-          {method === 'equal' && share}
-          {removeButton}
-        </View>
-      )}
-      {method !== 'equal' && (
-        <WeightField
-          key={method}
-          {...{ control, index, method, currency, person, share }}
-          error={review?.weightError}
-        />
-      )}
-      {method === 'equal' && name === null && shareMinor !== null && (
-        <View className="flex-row justify-between gap-3">
-          <Text className="text-muted">{t('setup.amount')}</Text>
-          {share}
+        <View className="flex-row gap-3">
+          <WeightField
+            key={method}
+            {...{ control, index, method, currency, person, share }}
+            label={isNew ? t(`setup.${method}`) : person}
+            error={review?.weightError}
+          />
+          <View className="pt-7">{removeSlot}</View>
         </View>
       )}
     </View>
-  )
-}
-
-type WeightProps = Pick<Props, 'control' | 'index' | 'currency'> & {
-  method: 'percent' | 'fixed'
-  person: string
-  share: React.ReactNode
-  error?: string
-}
-
-function WeightField({ control, index, method, currency, person, share, error }: WeightProps) {
-  const { t } = useTranslation('splits')
-  const { field } = useController({ control, name: `members.${index}.${method}` })
-  const isPercent = method === 'percent'
-  const label = t(isPercent ? 'setup.percent' : 'setup.amount')
-  return (
-    <TextField
-      selectTextOnFocus
-      testID={`weight-${index}`}
-      label={label}
-      aria-label={`${label}, ${person}`}
-      inputMode={isPercent || decimalsOf(currency) > 0 ? 'decimal' : 'numeric'}
-      autoComplete="off"
-      value={field.value}
-      error={error}
-      trailing={
-        <View className="max-w-[65%] flex-row items-center gap-3 pr-3.5">
-          <Text className="text-muted">{isPercent ? '%' : '='}</Text>
-          {share}
-        </View>
-      }
-      onChange={field.onChange}
-    />
   )
 }

@@ -23,7 +23,7 @@ export function NewSharesPreview({ expenseId, ...price }: Money & { expenseId: s
     >
       {rosterOf(split, price).map(({ person, shareMinor }, index) => (
         <View key={person.id} className="flex-row items-center gap-3">
-          <Text numberOfLines={1} className="flex-1">
+          <Text numberOfLines={1} className="min-w-0 flex-1">
             {nameFor(person, split.ownerId)}
           </Text>
           <View className="items-end">
