@@ -48,6 +48,7 @@ export function balancesOf(split: SplitFacts, today: CalendarDate): Map<string, 
       const key = keys.get(line.seat)
       const person = key ? people.get(key) : undefined
       const debts = debtsOf(line, currency)
+      // Someone who deleted their data has no key left, and nobody to settle with.
       if (!key || !person || debts.length === 0) continue
       const balance = balances.get(key) ?? { person, amounts: [], lateSince: null }
       balance.amounts.push(

@@ -29,4 +29,11 @@ describe('a view', () => {
       ['a', { amounts: [{ amountMinor: 3000 }] }],
     ])
   })
+
+  it('shows a leaver the credit left on a later invitation that they declined', () => {
+    const rent = story().equally('a').exit('a', 'left').equally('a').pay('a', '2027-02-01')
+    rent.exit('a', 'declined').correct('2027-02-01', 8000)
+    const { amounts } = balancesOf(viewFor(rent.split, 'a', inviting)!, rent.today).get('a')!
+    expect(amounts).toEqual([{ amountMinor: -500, currency: 'USD' }])
+  })
 })

@@ -78,7 +78,9 @@ export function viewFor(split: Split, userId: string, inviting: Inviting): Split
   const own = seatsOf(split, userId)
   const isOwner = userId === split.ownerId
   if (own.length === 0 || (isOwner && split.status === 'deleted')) return null
-  const visible = own.every(isFormer) ? pastOf(split, new Set(own.map(({ id }) => id))) : split
+  // A seat that they declined can still hold a credit of theirs.
+  const ids = new Set(split.seats.filter((seat) => seat.userId === userId).map(({ id }) => id))
+  const visible = own.every(isFormer) ? pastOf(split, ids) : split
   const seats = visible.seats.map(({ token, ...seat }) => ({
     ...seat,
     inviteUrl: isOwner && token ? inviting.linkFor(split.id, token) : null,

@@ -37,11 +37,7 @@ export function MemberFields(props: Props) {
   const person = index === 0 ? t('you') : (name ?? field.value)
   const shareMinor = review?.shareMinor ?? null
 
-  const share = shareMinor !== null && (
-    <Text testID={`share-${index}`} variant="strong" className="text-right">
-      {money.format(shareMinor, currency)}
-    </Text>
-  )
+  const share = shareMinor === null ? null : money.format(shareMinor, currency)
   const removeButton = index > 0 && (
     <IconButton
       testID={`remove-${index}`}
@@ -78,7 +74,7 @@ export function MemberFields(props: Props) {
         />
       )}
       {method === 'equal' ? (
-        share && (
+        share !== null && (
           <View className="flex-row items-center gap-3">
             {!isNew && <Avatar name={name} />}
             <Text
@@ -87,7 +83,9 @@ export function MemberFields(props: Props) {
             >
               {isNew ? t('setup.fixed') : person}
             </Text>
-            {share}
+            <Text testID={`share-${index}`} variant="strong">
+              {share}
+            </Text>
             {removeSlot}
           </View>
         )

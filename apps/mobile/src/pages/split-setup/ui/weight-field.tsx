@@ -1,5 +1,4 @@
 import { decimalsOf } from '@dueday/money'
-import type { ReactNode } from 'react'
 import { useController, type Control } from 'react-hook-form'
 import { useTranslation } from 'react-i18next'
 import { View } from 'react-native'
@@ -14,15 +13,19 @@ type Props = {
   currency: string
   label: string
   person: string
-  /** What the typed text comes to, drawn inside the field. */
-  share: ReactNode
+  /** What the typed text comes to. */
+  share: string | null
   error?: string
 }
+
+/** A longer amount would crowd out the typed text, and goes under the field. */
+const LONGEST_INSIDE = 9
 
 export function WeightField({ control, index, method, currency, person, share, ...props }: Props) {
   const { t } = useTranslation('splits')
   const { field } = useController({ control, name: `members.${index}.${method}` })
   const isPercent = method === 'percent'
+  const inside = share && share.length <= LONGEST_INSIDE ? share : null
   return (
     <TextField
       {...props}
@@ -33,10 +36,13 @@ export function WeightField({ control, index, method, currency, person, share, .
       inputMode={isPercent || decimalsOf(currency) > 0 ? 'decimal' : 'numeric'}
       autoComplete="off"
       value={field.value}
+      hint={inside ? undefined : (share ?? undefined)}
       trailing={
-        <View className="max-w-[65%] flex-row items-center gap-2 pr-3.5">
-          <Text className="text-muted">{isPercent ? '% =' : '='}</Text>
-          {share}
+        <View className="flex-row items-center gap-2 pr-3.5">
+          <Text className="text-muted">
+            {[isPercent && '%', inside && '='].filter(Boolean).join(' ')}
+          </Text>
+          <Text variant="strong">{inside}</Text>
         </View>
       }
       onChange={field.onChange}
