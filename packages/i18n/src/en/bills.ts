@@ -125,7 +125,6 @@ export const bills = {
     save: 'Save',
     added: '{{name}} added',
     saved: '{{name}} saved',
-    filesFailed: 'The expense is saved, but not all of its files. {{reason}}',
   },
   detail: {
     title: 'Expense',

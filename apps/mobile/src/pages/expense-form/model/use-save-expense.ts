@@ -10,8 +10,8 @@ import { planSave } from './save-plan'
 export type Saved = { id: Expense['id']; fields: FormFields }
 
 /**
- * Saves in steps and remembers how far it came, so that trying again after a failure (a file that
- * would not upload, say) never adds the bill twice.
+ * Saves in steps and remembers how far it came, so that trying again after a failure never adds
+ * the bill twice.
  */
 export function useSaveExpense(
   form: UseFormReturn<FormValues, unknown, FormFields>,

@@ -6,7 +6,6 @@ import { View } from 'react-native'
 import { useCategoryOptions } from '@/entities/category'
 import { leadText } from '@/entities/entry'
 import { fieldProps } from '@/shared/lib/forms'
-import { useRecords } from '@/shared/store'
 import { DateField } from '@/shared/ui/date-field'
 import { FormTextField } from '@/shared/ui/form-text-field'
 import { SelectField } from '@/shared/ui/select-field'
@@ -15,13 +14,13 @@ import type { FormControl } from '../model/form-schema'
 
 const LEAD_DAYS = Array.from({ length: 31 }, (_, days) => days)
 
-type Props = { control: FormControl; expenseId?: string; today: CalendarDate }
+type Props = { control: FormControl; today: CalendarDate }
 
 /** The fields whose defaults are right for most bills. */
-export const OptionalFields = memo(function OptionalFields({ control, expenseId, today }: Props) {
+export const OptionalFields = memo(function OptionalFields({ control, today }: Props) {
   const { t } = useTranslation('bills')
   const categories = useCategoryOptions()
-  const attached = useRecords('attachment').filter((file) => file.expenseId === expenseId)
+
   const leads = LEAD_DAYS.map((value) => ({
     value,
     get label() {
