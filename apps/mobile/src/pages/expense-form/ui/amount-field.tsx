@@ -23,13 +23,13 @@ export const AmountField = memo(function AmountField({
 }) {
   const { t } = useTranslation('bills')
   const today = useToday()
-  const amount = fieldProps(useController({ control, name: 'amount' }))
+  const amount = useController({ control, name: 'amount' })
   const { value: currency, onChange } = useController({
     control,
     name: 'currency',
-    rules: { deps: amount.error ? 'amount' : undefined },
+    rules: { deps: amount.fieldState.error ? 'amount' : undefined },
   }).field
-  const reading = readAmount(amount.value, currency)
+  const reading = readAmount(amount.field.value, currency)
   const isRepriced =
     original &&
     reading.ok &&
@@ -38,7 +38,7 @@ export const AmountField = memo(function AmountField({
   return (
     <>
       <MoneyField
-        {...amount}
+        {...fieldProps(amount)}
         testID="amount"
         label={t('form.amount')}
         currency={currency}

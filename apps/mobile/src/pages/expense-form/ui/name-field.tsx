@@ -10,18 +10,18 @@ type Props = { form: UseFormReturn<FormValues, unknown, FormFields>; isNew: bool
 
 export const NameField = memo(function NameField({ form, isNew }: Props) {
   const { t } = useTranslation('bills')
-  const field = fieldProps(useController({ control: form.control, name: 'name' }))
+  const controller = useController({ control: form.control, name: 'name' })
 
   function handleChange(name: string) {
     // The category follows the name until the user picks another.
     const follows = isNew && form.getValues('category') === suggestCategory(form.getValues('name'))
     if (follows) form.setValue('category', suggestCategory(name))
-    field.onChange(name)
+    controller.field.onChange(name)
   }
 
   return (
     <TextField
-      {...field}
+      {...fieldProps(controller)}
       testID="name"
       label={t('form.name')}
       placeholder={t('form.namePlaceholder')}

@@ -18,27 +18,27 @@ export const ScheduleFields = memo(function ScheduleFields({
   today: CalendarDate
 }) {
   const { t } = useTranslation('bills')
-  const cycle = fieldProps(useController({ control, name: 'cycle' }))
-  const startDate = fieldProps(useController({ control, name: 'startDate' }))
+  const cycle = useController({ control, name: 'cycle' })
+  const startDate = useController({ control, name: 'startDate' })
   return (
     <>
       <View className="flex-row flex-wrap items-start gap-x-3 gap-y-4">
         <SelectField
-          {...cycle}
+          {...fieldProps(cycle)}
           testID="cycle"
           className="grow basis-40"
           label={t('form.cycle')}
           options={CYCLES.map((value) => ({ value, label: t(`cycle.${value}`) }))}
         />
         <DateField
-          {...startDate}
+          {...fieldProps(startDate)}
           testID="start-date"
           className="grow basis-40"
           label={t('form.startDate')}
           today={today}
         />
       </View>
-      {cycle.value === 'custom' && (
+      {cycle.field.value === 'custom' && (
         <FormTextField
           control={control}
           name="customDays"
