@@ -62,7 +62,7 @@ function alteredDates(before: SplitFacts, after: SplitFacts, today: CalendarDate
     .filter((date) => said(before, date) !== said(after, date))
     .map((date) => ({
       date,
-      then: periodOn(before, date, today),
+      earlier: periodOn(before, date, today),
       now: periodOn(after, date, today),
     }))
 }
@@ -71,8 +71,8 @@ function alteredDates(before: SplitFacts, after: SplitFacts, today: CalendarDate
 const MOST_DATES_TOLD = 3
 
 function dateNews(seat: Person, dates: ReturnType<typeof alteredDates>): Told[] {
-  return dates.slice(-MOST_DATES_TOLD).flatMap(({ date, then, now }): Told[] => {
-    const [was = 0, shareMinor = 0] = [then, now].map(
+  return dates.slice(-MOST_DATES_TOLD).flatMap(({ date, earlier, now }): Told[] => {
+    const [was = 0, shareMinor = 0] = [earlier, now].map(
       (period) => period?.lines.find((line) => line.seat === seat.id)?.shareMinor,
     )
     if (was === shareMinor) return []
@@ -80,7 +80,11 @@ function dateNews(seat: Person, dates: ReturnType<typeof alteredDates>): Told[] 
     if (!now?.amountMinor) return [{ ...told, message: 'splitDateSkipped', params: { date } }]
     const params = { date, shareMinor, amountMinor: now.amountMinor, currency: now.currency }
     return [
-      { ...told, message: then?.amountMinor ? 'shareOnDateChanged' : 'splitDateRestored', params },
+      {
+        ...told,
+        message: earlier?.amountMinor ? 'shareOnDateChanged' : 'splitDateRestored',
+        params,
+      },
     ]
   })
 }
@@ -129,7 +133,7 @@ const ANSWERS: Partial<Record<Person['state'], string>> = {
 
 /** The alerts that a change of people, shares or the bill brings. Payments have their own. */
 export function newsOf(before: SplitFacts, after: SplitFacts, today: CalendarDate) {
-  const [then, now] = [snapshot(before, today), snapshot(after, today)]
+  const [earlier, now] = [snapshot(before, today), snapshot(after, today)]
   const dates = alteredDates(before, after, today)
   let balances: Map<string, Balance> | undefined
   const lastBalances = () =>
@@ -159,7 +163,7 @@ export function newsOf(before: SplitFacts, after: SplitFacts, today: CalendarDat
         params: share(seat.id),
       })
     } else if (isSeated(seat)) {
-      tell(seat.userId, ...termsNews(seat, then, now), ...dateNews(seat, dates))
+      tell(seat.userId, ...termsNews(seat, earlier, now), ...dateNews(seat, dates))
     } else if (was && isSeated(was)) {
       tell(seat.userId, exitNews(seat, after, lastBalances()))
     } else if (isFormer(seat) && after.status === 'deleted' && before.status !== 'deleted') {

@@ -14,7 +14,7 @@ export interface Period extends Money {
   lines: Line[]
 }
 
-export const firstSharedDate = (split: SplitFacts) => split.arrangements[0]?.from ?? LAST_DATE
+const firstSharedDate = (split: SplitFacts) => split.arrangements[0]?.from ?? LAST_DATE
 
 export function lastSharedDate({ arrangements, kept }: SplitFacts): CalendarDate {
   const last = arrangements.at(-1)

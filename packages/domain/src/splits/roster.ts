@@ -11,7 +11,7 @@ import {
   type SplitFacts,
 } from './split'
 
-export interface RosterEntry<P extends Person> {
+interface RosterEntry<P extends Person> {
   person: P
   shareMinor: number
   percent: number | null

@@ -21,6 +21,8 @@ const memberSchema = z.object({
   shareMinor: wholeNumberSchema(0, MAX_AMOUNT_MINOR).nullish(),
 })
 
+const { $schema: _draft, ...memberJsonSchema } = z.toJSONSchema(memberSchema, { io: 'input' })
+
 const tooMany = messages.tooManyPeople.replace('{{max}}', String(MAX_SPLIT_PEOPLE))
 
 export const splitChangeSchema = z.object({
@@ -31,7 +33,7 @@ export const splitChangeSchema = z.object({
     .array(z.unknown())
     .max(MAX_SPLIT_PEOPLE, tooMany)
     .pipe(z.array(memberSchema))
-    .meta({ items: z.toJSONSchema(memberSchema, { target: 'openapi-3.0' }) }),
+    .meta({ items: memberJsonSchema }),
   includeRunningPeriod: z.boolean().optional(),
   /** The version that the change was made from. If the split has moved on, it is refused. */
   version: z.int().optional(),
@@ -84,10 +86,10 @@ export function splitProblems(change: SplitChange, setting: Setting): Record<str
   return problems
 }
 
-export const invitationTokenSchema = z.object({ token: z.string().min(1).max(200) })
-
 /** Without a token, the answer is to the invitation that reached the caller's verified address. */
-export const invitationAnswerSchema = invitationTokenSchema.partial().nullish()
+export const invitationAnswerSchema = z
+  .object({ token: z.string().min(1).max(200).optional() })
+  .nullish()
 
 export const splitMemberSchema = z.object({ email: emailSchema })
 

@@ -1,3 +1,4 @@
+import type { CalendarDate } from '@dueday/dates'
 import {
   isSeated,
   latestSeats,
@@ -7,6 +8,14 @@ import {
   type SeatView,
   type SplitView,
 } from '@dueday/domain'
+
+/** A split as one user sees it today. */
+export interface Viewing {
+  split: SplitView
+  userId: string
+  balances: Map<string, Balance>
+  today: CalendarDate
+}
 
 export interface Member {
   seat: SeatView

@@ -1,5 +1,4 @@
-import type { CalendarDate } from '@dueday/dates'
-import { billPrice, OWNER_SEAT, personName, type Balance, type SplitView } from '@dueday/domain'
+import { billPrice, OWNER_SEAT, personName } from '@dueday/domain'
 import { useState } from 'react'
 import { useTranslation } from 'react-i18next'
 import { Avatar, BalanceValue, nameFor } from '@/entities/split'
@@ -9,17 +8,10 @@ import { Card } from '@/shared/ui/card'
 import { Row } from '@/shared/ui/row'
 import { Section } from '@/shared/ui/section'
 import { Text } from '@/shared/ui/text'
-import { membersOf, type Member } from '../model/people'
+import { membersOf, type Member, type Viewing } from '../model/people'
 import { MemberSheet } from './member-sheet'
 
-type Props = {
-  split: SplitView
-  userId: string
-  balances: Map<string, Balance>
-  today: CalendarDate
-}
-
-export function People({ split, userId, balances, today }: Props) {
+export function People({ split, userId, balances, today }: Viewing) {
   const { t } = useTranslation('splits')
   const [chosenSeat, setChosenSeat] = useState<number>()
   const isOwner = split.ownerId === userId

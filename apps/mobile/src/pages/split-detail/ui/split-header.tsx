@@ -1,5 +1,4 @@
-import type { CalendarDate } from '@dueday/dates'
-import { billFields, rosterOf, type Balance, type SplitView } from '@dueday/domain'
+import { billFields, rosterOf } from '@dueday/domain'
 import { totalsByCurrency } from '@dueday/money'
 import { router } from 'expo-router'
 import { useTranslation } from 'react-i18next'
@@ -9,15 +8,9 @@ import { cycleText } from '@/entities/entry'
 import { amountsText, BigAmounts, ownerName } from '@/entities/split'
 import { Badge } from '@/shared/ui/badge'
 import { Row } from '@/shared/ui/row'
+import type { Viewing } from '../model/people'
 
-type Props = {
-  split: SplitView
-  userId: string
-  balances: Map<string, Balance>
-  today: CalendarDate
-}
-
-export function SplitHeader({ split, userId, balances, today }: Props) {
+export function SplitHeader({ split, userId, balances, today }: Viewing) {
   const { t } = useTranslation('splits')
   const bill = billFields(split.bill, today)
   const isOwner = split.ownerId === userId

@@ -12,7 +12,7 @@ import { showToast } from '@/shared/lib/toasts'
 export function useSaveSplit(expenseId: string, split: SplitView | undefined, onSaved: () => void) {
   const [busy, setBusy] = useState(false)
   const [failure, setFailure] = useState<string>()
-  // After one refusal the owner has been shown who left or declined meanwhile, and may insist.
+  // After one refusal the owner knows that the split has moved on, and may insist.
   const [version, setVersion] = useState(split?.version)
 
   async function send(change: SplitChange) {
