@@ -1,7 +1,7 @@
 import type { SyncRequest, SyncResponse } from '@dueday/api'
 import { EMPTY_CACHE, withChanges, type Cache } from './records'
 
-export type Exchange = (cursor: number, edits: SyncRequest['edits']) => Promise<SyncResponse>
+type Exchange = (cursor: number, edits: SyncRequest['edits']) => Promise<SyncResponse>
 
 /**
  * Sends edits and follows the pages of changes to their end. Pages that came before a failure are

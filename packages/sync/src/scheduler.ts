@@ -1,4 +1,4 @@
-export const POLL_MS = 15_000
+const POLL_MS = 15_000
 const FIRST_RETRY_MS = 1000
 const LONGEST_RETRY_MS = 60_000
 

@@ -1,22 +1,13 @@
-import type { ApiError } from '@dueday/api'
 import type { ReplicaState } from '@dueday/sync'
+import { observable } from '@/shared/lib/observable'
 
 export type StoreState = Partial<ReplicaState> & {
   /** Why the last sync failed, if it did. */
-  failure?: ApiError | Error
+  failure?: Error
 }
 
-let state: StoreState = {}
-const listeners = new Set<() => void>()
-
-export const getStore = () => state
-
-export function setStore(next: StoreState) {
-  state = next
-  listeners.forEach((listener) => listener())
-}
-
-export function subscribeToStore(listener: () => void) {
-  listeners.add(listener)
-  return () => void listeners.delete(listener)
-}
+export const {
+  get: getStore,
+  set: setStore,
+  subscribe: subscribeToStore,
+} = observable<StoreState>({})

@@ -1,6 +1,6 @@
 import { bill, billFields, inboxAlert, NOW, USER } from '@dueday/sync/testing'
 import AsyncStorage from '@react-native-async-storage/async-storage'
-import { render, screen } from '@testing-library/react-native'
+import { render, renderHook, screen } from '@testing-library/react-native'
 import { system } from 'expo-notifications'
 import { Platform } from 'react-native'
 import { createExpense, deleteExpense, editExpense, markDueDates } from '@/entities/expense'
@@ -15,12 +15,8 @@ jest.mock('expo-secure-store', () => require('@/shared/testing/fake-secure-store
 
 const onOpen = jest.fn()
 let server
-let permission
 
-function App() {
-  permission = useReminderPermission()
-  return <LocalReminders onOpen={onOpen} />
-}
+const App = () => <LocalReminders onOpen={onOpen} />
 
 async function signIn() {
   server.send('user', USER)
@@ -139,12 +135,13 @@ test('an alert that a sync brings shows once, and those there at sign-in do not'
 test('nothing is scheduled until the permission is given', async () => {
   system.permission = { granted: false, canAskAgain: true }
   await signIn()
+  const permission = renderHook(useReminderPermission).result
   await addRent()
-  expect([permission.status, pending()]).toEqual(['undetermined', []])
+  expect([permission.current.status, pending()]).toEqual(['undetermined', []])
 
-  await settle(permission.request)
+  await settle(permission.current.request)
 
-  expect([permission.status, pending().length]).toEqual(['granted', 5])
+  expect([permission.current.status, pending().length]).toEqual(['granted', 5])
 })
 
 test('a tap opens the record, once', async () => {
