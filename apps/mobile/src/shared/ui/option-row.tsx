@@ -23,13 +23,15 @@ export function OptionRow({ option, chosen, inGrid, onPress }: Props) {
       onPress={onPress}
       className={cn(
         'min-h-13 flex-row items-center gap-3 rounded-control px-3 py-1.5',
-        inGrid && 'flex-1 px-0',
+        inGrid && 'flex-1 px-1.5',
         chosen && 'bg-tint',
       )}
     >
       {option.leading}
-      <View className={cn('flex-1', inGrid && 'items-center')}>
-        <Text className={cn(chosen && 'font-semibold text-on-tint')}>{option.label}</Text>
+      <View className="flex-1">
+        <Text className={cn(inGrid && 'text-center', chosen && 'font-semibold text-on-tint')}>
+          {option.label}
+        </Text>
         {option.hint ? (
           <Text variant="muted" className={cn(chosen && 'text-on-tint')}>
             {option.hint}
