@@ -10,6 +10,10 @@ import { insights } from './en/insights'
 import { mail } from './en/mail'
 import { splitAlerts } from './en/split-alerts'
 import { splits } from './en/splits'
+import { attachments } from './en/attachments'
+import { budget } from './en/budget'
+import { deletion } from './en/deletion'
+import { payer } from './en/payer'
 import { sync } from './en/sync'
 import { validation } from './en/validation'
 
@@ -22,6 +26,10 @@ export const en = {
   insights,
   mail,
   splits,
+  attachments,
+  budget,
+  deletion,
+  payer,
   sync,
   validation,
 }

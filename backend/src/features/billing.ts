@@ -1,0 +1,4 @@
+// Yours to fill (billing).
+import type { Feature } from './feature'
+
+export const billing: Feature = {}

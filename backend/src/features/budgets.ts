@@ -1,0 +1,4 @@
+// Yours to fill (insights).
+import type { Feature } from './feature'
+
+export const budgets: Feature = {}

@@ -1,0 +1,4 @@
+// Yours to fill (splits).
+import type { Feature } from './feature'
+
+export const splits: Feature = {}

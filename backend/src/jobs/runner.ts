@@ -1,0 +1,34 @@
+import { setMaxListeners } from 'node:events'
+import { setTimeout as sleep } from 'node:timers/promises'
+import type { Context } from '../service/context'
+import { runIfDue, type Job } from './job'
+
+const IDLE_MS = 500
+const AFTER_FAILURE_MS = 3000
+
+/**
+ * Runs each job in a loop of its own, so that a hanging mail server delays no reminder. Returns the
+ * function that stops them, which resolves once the batches in hand are finished.
+ */
+export function startJobs(context: Context, jobs: Job[]): () => Promise<void> {
+  const stopping = new AbortController()
+  const { signal } = stopping
+  setMaxListeners(jobs.length, signal)
+  const rest = (ms: number) => sleep(ms, undefined, { signal }).catch(() => {})
+
+  const loops = jobs.map(async (job) => {
+    while (!signal.aborted) {
+      try {
+        if ((await runIfDue(context, job)) === 0) await rest(IDLE_MS)
+      } catch (err) {
+        context.log.error({ err }, `The ${job.name} job failed and will try again`)
+        await rest(AFTER_FAILURE_MS)
+      }
+    }
+  })
+
+  return async () => {
+    stopping.abort()
+    await Promise.all(loops)
+  }
+}

@@ -1,0 +1,45 @@
+// All that differs between SQLite and PostgreSQL.
+import { PostgresAdapter, sql, type Kysely, type RawBuilder, type SqlBool } from 'kysely'
+
+type AnyDb = Pick<Kysely<unknown>, 'getExecutor'>
+
+const NOTHING = sql``
+
+export function isPostgres(db: AnyDb): boolean {
+  return db.getExecutor().adapter instanceof PostgresAdapter
+}
+
+export function columnTypes(db: AnyDb) {
+  return isPostgres(db)
+    ? { key: sql`text collate "C"`, bytes: sql`bytea` }
+    : { key: sql`text`, bytes: sql`blob` }
+}
+
+/** For `modifyEnd`: holds the selected rows until the commit. SQLite has one writer anyway. */
+export function rowLock(db: AnyDb, table: string): RawBuilder<unknown> {
+  return isPostgres(db) ? sql`for no key update of ${sql.table(table)}` : NOTHING
+}
+
+/** For `modifyEnd`: holds the selected rows, passing over those that another worker holds. */
+export function rowClaim(db: AnyDb, table: string): RawBuilder<unknown> {
+  return isPostgres(db) ? sql`${rowLock(db, table)} skip locked` : NOTHING
+}
+
+/** `column in (…)` with one parameter, however many values there are. */
+export function isOneOf(db: AnyDb, column: string, values: readonly string[]): RawBuilder<SqlBool> {
+  return isPostgres(db)
+    ? sql`${sql.ref(column)} = any(${values})`
+    : sql`${sql.ref(column)} in (select value from json_each(${JSON.stringify(values)}))`
+}
+
+/** A query that returns `rows` as some columns of `table`, from one parameter. */
+export function selectGiven(db: AnyDb, table: string, columns: string[], rows: readonly object[]) {
+  const json = JSON.stringify(rows)
+  if (isPostgres(db)) {
+    const names = sql.raw(columns.map((column) => `"${column}"`).join())
+    return sql`select ${names} from json_populate_recordset(null::${sql.table(table)}, ${json})`
+  }
+  const values = sql.raw(columns.map((column) => `value->>'${column}' as "${column}"`).join())
+  // Without a `where`, SQLite reads a following `on conflict` as a join's condition.
+  return sql`select ${values} from json_each(${json}) where true`
+}

@@ -1,0 +1,2 @@
+// Yours to fill.
+export interface BillingTables {}

@@ -1,0 +1,40 @@
+import type { Db } from './database/database'
+import { isOneOf, rowLock } from './database/dialect'
+import type { UserRow } from './tables/accounts'
+
+/** Returns false if the address has an account already. */
+export async function insertUser(db: Db, user: UserRow): Promise<boolean> {
+  const inserted = await db
+    .insertInto('users')
+    .values(user)
+    .onConflict((conflict) => conflict.column('email').doNothing())
+    .returning('id')
+    .executeTakeFirst()
+  return inserted !== undefined
+}
+
+export function findUserByEmail(db: Db, email: string): Promise<UserRow | undefined> {
+  return db.selectFrom('users').selectAll().where('email', '=', email).executeTakeFirst()
+}
+
+export function findUsers(db: Db, ids: readonly string[]): Promise<UserRow[]> {
+  return db.selectFrom('users').selectAll().where(isOneOf(db, 'id', ids)).execute()
+}
+
+export function lockUser(db: Db, id: string): Promise<UserRow | undefined> {
+  return db
+    .selectFrom('users')
+    .selectAll()
+    .where('id', '=', id)
+    .modifyEnd(rowLock(db, 'users'))
+    .executeTakeFirst()
+}
+
+export function updateUser(db: Db, id: string, changes: Partial<UserRow>): Promise<UserRow> {
+  return db
+    .updateTable('users')
+    .set(changes)
+    .where('id', '=', id)
+    .returningAll()
+    .executeTakeFirstOrThrow()
+}

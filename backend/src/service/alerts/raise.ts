@@ -1,0 +1,87 @@
+import { localDate } from '@dueday/dates'
+import { alertSlot, type Alert, type AlertTopic } from '@dueday/domain'
+import { describeAlert } from '@dueday/i18n'
+import { v7 as newId } from 'uuid'
+import {
+  insertNotifications,
+  insertOccasions,
+  toNotification,
+} from '../../repository/notifications'
+import type { UserRow } from '../../repository/tables/accounts'
+import type { NotificationRow, OutboxRow } from '../../repository/tables/alerts'
+import { findUsers } from '../../repository/users'
+import { LOCALE, texts } from '../texts'
+import type { Work } from '../work'
+import { pushDelivery } from './deliveries'
+
+export interface RaisedAlert {
+  userId: string
+  alert: Alert
+  mail: boolean | undefined
+}
+
+interface Shared extends RaisedAlert {
+  user: UserRow
+  keys: string[]
+}
+
+/** Drops the occasions that were alerted before, and joins those that share a slot. */
+async function freshAlerts({ db }: Work, raised: RaisedAlert[]): Promise<Shared[]> {
+  const found = await findUsers(db, [...new Set(raised.map(({ userId }) => userId))])
+  const users = new Map(found.filter((u) => u.deletionRequestedAt === null).map((u) => [u.id, u]))
+  const occasions = raised
+    .filter(({ userId }) => users.has(userId))
+    .map(({ userId, alert }) => ({ userId, key: alert.key }))
+  const fresh = new Set((await insertOccasions(db, occasions)).map((o) => o.userId + o.key))
+
+  const bySlot = new Map<string, Shared>()
+  for (const { userId, alert, mail } of raised) {
+    const user = users.get(userId)
+    if (!user || !fresh.delete(userId + alert.key)) continue
+    const slot = userId + alertSlot(alert)
+    const first = bySlot.get(slot)
+    if (first) first.keys.push(alert.key)
+    else bySlot.set(slot, { userId, alert, mail, user, keys: [alert.key] })
+  }
+  return [...bySlot.values()]
+}
+
+function toRow({ user, alert, keys }: Shared, now: number): NotificationRow {
+  return {
+    id: newId(),
+    userId: user.id,
+    day: localDate(now, user.timeZone),
+    slot: alertSlot(alert),
+    type: alert.type,
+    topic: alert.topic,
+    refId: alert.refId,
+    keys: JSON.stringify(keys),
+    message: alert.message,
+    params: JSON.stringify(alert.params),
+    sentAt: now,
+    read: 0,
+  }
+}
+
+function pagePath(topic: AlertTopic, refId: string): string {
+  return topic === 'budget' ? 'budget' : `${topic}/${refId}`
+}
+
+function mailAlert(work: Work, { user, alert }: Shared): void {
+  const { title, body } = describeAlert(texts, alert, LOCALE)
+  const link = `${work.context.publicUrl}/app/${pagePath(alert.topic, alert.refId)}`
+  work.mail({ to: user.email, subject: title, text: texts.t('mail:alert', { body, link }) })
+}
+
+/** Writes a transaction's alerts to the inbox, and returns their pushes for the outbox. */
+export async function raiseAlerts(work: Work, raised: RaisedAlert[]): Promise<OutboxRow[]> {
+  if (raised.length === 0) return []
+  const alerts = new Map((await freshAlerts(work, raised)).map((a) => [toRow(a, work.now), a]))
+  const inserted = await insertNotifications(work.db, [...alerts.keys()])
+  return inserted.map((row) => {
+    const shared = alerts.get(row)
+    if (shared?.mail) mailAlert(work, shared)
+    work.changed(row.userId, 'notification', row.id)
+    return pushDelivery(toNotification(row), work.now)
+  })
+}

@@ -1,0 +1,53 @@
+import { MINUTE_MS } from '@dueday/dates'
+import { countUses, uncountUse } from '../repository/rate-limits'
+import type { Context } from './context'
+import { Refusal } from './refusal'
+import { digest } from './secrets'
+
+/** How many uses a window allows. The pair's limit is the lowest, so one stranger stops first. */
+export interface RateLimit {
+  name: string
+  windowMs: number
+  perAccountAndClient: number
+  perAccount: number
+  perClient: number
+}
+
+export interface Caller {
+  /** An address or a user's id. */
+  account: string
+  /** The network address. */
+  client: string
+}
+
+function allowances(limit: RateLimit, { account, client }: Caller) {
+  return [
+    { key: digest(`${limit.name} pair ${account} ${client}`), most: limit.perAccountAndClient },
+    { key: digest(`${limit.name} account ${account}`), most: limit.perAccount },
+    { key: digest(`${limit.name} client ${client}`), most: limit.perClient },
+  ]
+}
+
+/**
+ * Counts in the database, so that a limit holds across processes. A refused use is rolled back and
+ * takes nothing from the account's allowance. Call it outside other transactions.
+ */
+export async function spendUses(context: Context, limit: RateLimit, caller: Caller, uses = 1) {
+  if (!context.rateLimited) return
+  const now = context.clock.now()
+  await context.transaction(async (db) => {
+    for (const { key, most } of allowances(limit, caller)) {
+      const { used, expiresAt } = await countUses(db, key, uses, now, limit.windowMs)
+      if (used <= most) continue
+      const minutes = Math.ceil((expiresAt - now) / MINUTE_MS)
+      throw new Refusal('rate_limited', 'rate_limited', `Too many tries. Wait ${minutes} min`)
+    }
+  })
+}
+
+/** Gives back a use that turned out to be honest. */
+export async function refundUse(context: Context, limit: RateLimit, caller: Caller) {
+  if (!context.rateLimited) return
+  const keys = allowances(limit, caller).map(({ key }) => key)
+  await context.transaction((db) => uncountUse(db, keys))
+}

@@ -1,0 +1,31 @@
+import type { RecordKind, SyncResponse } from '@dueday/api'
+import { listChanges } from '../../repository/changes'
+import type { UserRow } from '../../repository/tables/accounts'
+import type { Context } from '../context'
+
+const CHANGES_PER_PULL = 1000
+
+/** The present state of the records that changed after `cursor`. */
+export async function pullChanges(
+  context: Context,
+  user: UserRow,
+  cursor: number,
+): Promise<Pick<SyncResponse, 'changes' | 'cursor' | 'more'>> {
+  const found = await listChanges(context.db, user.id, cursor, CHANGES_PER_PULL + 1)
+  const page = found.slice(0, CHANGES_PER_PULL)
+
+  const idsByKind = new Map<RecordKind, string[]>()
+  for (const { kind, recordId } of page) {
+    const ids = idsByKind.get(kind) ?? []
+    ids.push(recordId)
+    idsByKind.set(kind, ids)
+  }
+
+  const changes: SyncResponse['changes'] = {}
+  for (const [kind, ids] of idsByKind) {
+    const saved = (await context.feeds[kind]?.(context, user, ids)) ?? []
+    const present = new Set(saved.map(({ id }) => id))
+    Object.assign(changes, { [kind]: { saved, removed: ids.filter((id) => !present.has(id)) } })
+  }
+  return { changes, cursor: page.at(-1)?.counter ?? cursor, more: found.length > page.length }
+}

@@ -1,0 +1,45 @@
+import cors from '@fastify/cors'
+import Fastify, { LogController, type FastifyBaseLogger } from 'fastify'
+import { validatorCompiler, type ZodTypeProvider } from 'fastify-type-provider-zod'
+import type { Context } from '../service/context'
+import { notFound } from '../service/refusal'
+import type { Api, Routes } from './api'
+import { requireSessions } from './authentication'
+import { answerError } from './errors'
+
+const MAX_JSON_BYTES = 1024 * 1024
+
+function acceptEmptyJsonBodies(api: Api): void {
+  const parse = api.getDefaultJsonParser('error', 'error')
+  api.addContentTypeParser<string>('application/json', { parseAs: 'string' }, (request, body, done) =>
+    body === '' ? done(null, undefined) : parse(request, body, done),
+  )
+}
+
+/** The API is not yet started, so that a caller can add to it. */
+export function createApi(context: Context, routes: Routes[], trustProxy?: string): Api {
+  const loggerInstance: FastifyBaseLogger = context.log
+  const api = Fastify({
+    loggerInstance,
+    // Addresses hold checkout and invitation tokens.
+    logController: new LogController({ disableRequestLogging: true }),
+    bodyLimit: MAX_JSON_BYTES,
+    trustProxy,
+    frameworkErrors: (error, request, reply) => void answerError(error, request, reply),
+  }).withTypeProvider<ZodTypeProvider>()
+
+  api.setValidatorCompiler(validatorCompiler)
+  // Answers are checked by the compiler and in tests. Parsing each again would halve a list's speed.
+  api.setSerializerCompiler(() => (answer) => JSON.stringify(answer))
+  api.setErrorHandler(answerError)
+  api.setNotFoundHandler(() => Promise.reject(notFound('route')))
+  acceptEmptyJsonBodies(api)
+
+  // Sessions are bearer tokens, not cookies, so another origin's page gains nothing by calling.
+  void api.register(cors, { methods: ['GET', 'POST', 'PUT', 'PATCH', 'DELETE'], maxAge: 7200 })
+  void api.register(async (guarded: Api) => {
+    requireSessions(guarded, context)
+    for (const add of routes) await guarded.register(async (scope: Api) => add(scope, context))
+  })
+  return api
+}
