@@ -43,6 +43,15 @@ export function listChanges(db: Db, userId: string, after: number, limit: number
     .execute()
 }
 
+export async function findCounter(db: Db, userId: string): Promise<number> {
+  const row = await db
+    .selectFrom('changeCounters')
+    .select('counter')
+    .where('userId', '=', userId)
+    .executeTakeFirst()
+  return row?.counter ?? 0
+}
+
 export async function hasChange(db: Db, userId: string, kind: RecordKind, recordId: string) {
   const change = await db
     .selectFrom('changes')

@@ -1,5 +1,5 @@
 import type { RecordKind, SyncResponse } from '@dueday/api'
-import { listChanges } from '../../repository/changes'
+import { findCounter, listChanges } from '../../repository/changes'
 import type { UserRow } from '../../repository/tables/accounts'
 import type { Context } from '../context'
 
@@ -10,8 +10,12 @@ export async function pullChanges(
   context: Context,
   user: UserRow,
   cursor: number,
-): Promise<Pick<SyncResponse, 'changes' | 'cursor' | 'more'>> {
+): Promise<Pick<SyncResponse, 'changes' | 'cursor' | 'more' | 'reset'>> {
   const found = await listChanges(context.db, user.id, cursor, CHANGES_PER_PULL + 1)
+  // A cursor beyond the counter comes from before the database was restored from a backup.
+  if (found.length === 0 && cursor > (await findCounter(context.db, user.id))) {
+    return { ...(await pullChanges(context, user, 0)), reset: true }
+  }
   const page = found.slice(0, CHANGES_PER_PULL)
 
   const idsByKind = new Map<RecordKind, string[]>()

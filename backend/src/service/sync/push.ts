@@ -1,4 +1,5 @@
 import { queuedEditSchema, type SyncRequest, type SyncResponse } from '@dueday/api'
+import { editStamps } from '@dueday/sync'
 import { findAppliedEdits, insertAppliedEdits } from '../../repository/applied-edits'
 import type { UserRow } from '../../repository/tables/accounts'
 import { transactAs } from '../accounts/users'
@@ -8,11 +9,13 @@ import { writeExpense } from '../expenses/write'
 import { invalidInput, Refusal } from '../refusal'
 import type { Work } from '../work'
 
-async function applyEdit(work: Work, user: UserRow, unchecked: unknown, clockError: number) {
+type Stamps = ReturnType<typeof editStamps>
+
+async function applyEdit(work: Work, user: UserRow, unchecked: unknown, stampOf: Stamps) {
   const { data: edit, error } = queuedEditSchema.safeParse(unchecked)
   if (error) throw invalidInput(error.issues)
   if (edit.kind === 'read') await markRead(work, user.id, edit.ids)
-  else await writeExpense(work, user, edit.expenseId, edit, edit.at - clockError)
+  else await writeExpense(work, user, edit.expenseId, edit, stampOf(edit))
 }
 
 /** Applies a device's queued edits in order, each at most once, and returns those it refused. */
@@ -22,7 +25,7 @@ export async function pushEdits(
   { edits, sentAt }: SyncRequest,
 ): Promise<SyncResponse['refused']> {
   if (edits.length === 0) return []
-  const clockError = sentAt - context.clock.now()
+  const stampOf = editStamps(sentAt, context.clock.now())
   return transactAs(context, userId, async (work, user) => {
     const ids = edits.map(({ id }) => id)
     const seen = await findAppliedEdits(work.db, userId, ids)
@@ -32,7 +35,7 @@ export async function pushEdits(
       if (seen.has(edit.id)) continue
       seen.add(edit.id)
       try {
-        await applyEdit(work, user, edit, clockError)
+        await applyEdit(work, user, edit, stampOf)
         applied.push(edit.id)
       } catch (error) {
         if (!(error instanceof Refusal)) throw error
