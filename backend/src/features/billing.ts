@@ -1,4 +1,15 @@
-// Yours to fill (billing).
+import { collectionJob } from '../jobs/collection'
+import { eraseBilling, followProfile } from '../service/billing/accounts'
+import { subscriptionFeed } from '../service/billing/queries'
+import { checkoutPageRoutes } from '../transport/checkout/routes'
+import { planRoutes } from '../transport/routes/plans'
+import { providerRoutes } from '../transport/routes/provider'
+import { subscriptionRoutes } from '../transport/routes/subscriptions'
 import type { Feature } from './feature'
 
-export const billing: Feature = {}
+export const billing: Feature = {
+  routes: [providerRoutes, planRoutes, subscriptionRoutes, checkoutPageRoutes],
+  jobs: [collectionJob],
+  hooks: { profileChanged: followProfile, erase: eraseBilling },
+  feeds: { subscription: subscriptionFeed },
+}

@@ -42,8 +42,8 @@ export interface BillingGateway {
   readonly testMode: boolean
   /** Returns the gateway's code for the plan. */
   createPlan(plan: GatewayPlan): Promise<string>
-  /** The page that takes the payer's card for the checkout that this secret opens. */
-  checkoutUrl(secret: string): Promise<string>
+  /** The page that takes the payer's card, and then brings its token to `completionUrl`. */
+  checkoutUrl(completionUrl: string): Promise<string>
   authoriseCard(externalPlanCode: string, payer: GatewayPayer): Promise<Authorisation>
   charge(request: ChargeRequest): Promise<ChargeAnswer>
   /** Null if the gateway never saw the key. */

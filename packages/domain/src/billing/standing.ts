@@ -1,6 +1,6 @@
 // Every move of a subscription, as one table. A charge with no answer yet is no event: "unknown" is
 // never treated as "declined".
-import type { ChargeCause, FailureReason, SubscriptionState } from './subscription'
+import type { AttemptCause, FailureReason, SubscriptionState } from './subscription'
 import { renewalTime, retryTime } from './timing'
 
 /** Where a subscription stands. Instants are epoch milliseconds. */
@@ -27,7 +27,6 @@ interface Events {
 }
 
 type EventOf<Kind extends keyof Events> = { kind: Kind; at: number } & Events[Kind]
-export type BillingEvent = { [Kind in keyof Events]: EventOf<Kind> }[keyof Events]
 
 type Move<Kind extends keyof Events> = (from: Standing, event: EventOf<Kind>) => Partial<Standing>
 
@@ -80,7 +79,7 @@ export function advance<Subject extends Standing, Kind extends keyof Events>(
 }
 
 /** Only the schedule's own attempts use up retries. */
-export function declineKind(cause: ChargeCause): 'declined' | 'extraDeclined' {
+export function declineKind(cause: AttemptCause): 'declined' | 'extraDeclined' {
   return cause === 'scheduled' || cause === 'retry' ? 'declined' : 'extraDeclined'
 }
 

@@ -29,6 +29,9 @@ export type ChargeResult = (typeof CHARGE_RESULTS)[number]
 export const CHARGE_CAUSES = ['scheduled', 'retry', 'retry_now', 'new_card'] as const
 export type ChargeCause = (typeof CHARGE_CAUSES)[number]
 
+/** A period that the provider marked as paid is kept among the attempts too. */
+export type AttemptCause = ChargeCause | 'paid_elsewhere'
+
 /** `voided` is no decline: the subscription ended before the gateway had seen the charge. */
 export const FAILURE_REASONS = [
   'card_declined',

@@ -1,0 +1,27 @@
+import { expect, it } from 'vitest'
+import { inGroups } from './in-groups'
+
+it('writes calls of one moment together, and gives each its own result', async () => {
+  const groups = []
+  const double = inGroups(async (items) => {
+    groups.push(items)
+    return items.map((item) => item * 2)
+  })
+  expect(await Promise.all([1, 2, 3].map(double))).toEqual([2, 4, 6])
+  expect(groups).toEqual([[1, 2, 3]])
+})
+
+it('fails only the call that cannot be written', async () => {
+  const write = inGroups(async (items) => {
+    if (items.includes(3)) throw new Error('broken')
+    return items
+  })
+  const outcomes = await Promise.allSettled([1, 2, 3, 4, 5].map(write))
+  expect(outcomes.map(({ value, reason }) => value ?? reason.message)).toEqual([
+    1,
+    2,
+    'broken',
+    4,
+    5,
+  ])
+})

@@ -1,0 +1,37 @@
+import type { Db } from '../database/database'
+import { insertMany, updateMany } from '../database/bulk'
+import { isOneOf } from '../database/dialect'
+import type { AttemptRow, SettlementRow } from '../tables/billing'
+
+export const insertAttempts = (db: Db, rows: AttemptRow[]) => insertMany(db, 'chargeAttempts', rows)
+
+export type AttemptAnswer = Pick<AttemptRow, 'id' | 'result' | 'failureReason' | 'externalRef'>
+
+export const updateAttempts = (db: Db, rows: AttemptAnswer[]) =>
+  updateMany(db, 'chargeAttempts', rows)
+
+export async function findAttempts(db: Db, ids: string[]): Promise<AttemptRow[]> {
+  if (ids.length === 0) return []
+  return db
+    .selectFrom('chargeAttempts')
+    .selectAll()
+    .where(isOneOf(db, 'id', ids))
+    .execute()
+}
+
+export function listAttempts(db: Db, subscriptionId: string): Promise<AttemptRow[]> {
+  const query = db.selectFrom('chargeAttempts').selectAll()
+  return query.where('subscriptionId', '=', subscriptionId).orderBy('number').execute()
+}
+
+export const insertSettlements = (db: Db, rows: SettlementRow[]) =>
+  insertMany(db, 'settlements', rows)
+
+/** Newest first. */
+export function listSettlements(db: Db, providerId: string, limit: number, before?: string) {
+  const query = db.selectFrom('settlements').selectAll().where('providerId', '=', providerId)
+  return (before ? query.where('id', '<', before) : query)
+    .orderBy('id', 'desc')
+    .limit(limit)
+    .execute()
+}

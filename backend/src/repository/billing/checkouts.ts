@@ -1,0 +1,43 @@
+import type { Db } from '../database/database'
+import { rowLock } from '../database/dialect'
+import type { CheckoutRow } from '../tables/billing'
+
+const selectCheckouts = (db: Db) => db.selectFrom('checkouts').selectAll()
+
+export function findCheckout(
+  db: Db,
+  by: { id: string; payerUserId: string } | { secretHash: string },
+) {
+  return selectCheckouts(db)
+    .where((eb) => eb.and(by))
+    .executeTakeFirst()
+}
+
+export function lockCheckout(db: Db, id: string): Promise<CheckoutRow | undefined> {
+  return selectCheckouts(db)
+    .where('id', '=', id)
+    .modifyEnd(rowLock(db, 'checkouts'))
+    .executeTakeFirst()
+}
+
+export async function insertCheckout(db: Db, checkout: CheckoutRow): Promise<void> {
+  await db.insertInto('checkouts').values(checkout).execute()
+}
+
+export async function markCompleted(
+  db: Db,
+  id: string,
+  subscriptionId: string,
+  completedAt: number,
+) {
+  await db
+    .updateTable('checkouts')
+    .set({ subscriptionId, completedAt })
+    .where('id', '=', id)
+    .execute()
+}
+
+export async function deleteCheckoutsOf(db: Db, payerUserId: string, expiredBefore?: number) {
+  const query = db.deleteFrom('checkouts').where('payerUserId', '=', payerUserId)
+  await (expiredBefore ? query.where('expiresAt', '<', expiredBefore) : query).execute()
+}

@@ -1,0 +1,32 @@
+import type { Work } from '../work'
+import { subscriptionSubject, type Alert, type AlertSubject, type AlertType } from '@dueday/domain'
+import type { SubscriptionRecord } from '../../repository/billing/subscriptions'
+import { payerView } from './views'
+
+/** Alerts about charges are mailed as well, since a phone learns of them only when it syncs. */
+export function alertPayer(work: Work, record: SubscriptionRecord, alert: Alert): void {
+  const mail = alert.type !== 'due_soon' && alert.type !== 'trial_ending'
+  if (record.payerUserId) work.alert(record.payerUserId, alert, { mail })
+}
+
+export function tellPayer(
+  work: Work,
+  record: SubscriptionRecord,
+  news: { type: AlertType; occasion: string; message: string; params?: AlertSubject['params'] },
+): void {
+  const { type, occasion, message, params } = news
+  const subject = subscriptionSubject(payerView(record), message, params)
+  alertPayer(work, record, { ...subject, type, key: `${type}:${occasion}` })
+}
+
+export function tellProviderOfEnd(work: Work, record: SubscriptionRecord): void {
+  if (!record.providerUserId) return
+  const message = record.state === 'failed' ? 'customerFailed' : 'customerCancelled'
+  const alert: Alert = {
+    ...subscriptionSubject(payerView(record), message),
+    topic: 'customer',
+    type: 'subscription_ended',
+    key: `subscription_ended:${record.id}`,
+  }
+  work.alert(record.providerUserId, alert, { mail: record.state === 'failed' })
+}
