@@ -1,0 +1,23 @@
+import { expect, it } from 'vitest'
+import { FEB, MAR, messagesOf, sharedRent, syncedSplits } from '../../testing/splits'
+
+it('takes a member who deletes their data out of the split and of the owner’s inbox', async () => {
+  const { server, owner, second, url, shares } = await sharedRent()
+  await server.moveClock('2027-02-10T12:00:00Z')
+  await second.post('/account/delete')
+  expect([await shares(FEB), await shares(MAR)]).toEqual([
+    [6000, 3000],
+    [4500, 4500],
+  ])
+  const seen = [await owner.get(url), await syncedSplits(owner), await owner.list('/notifications')]
+  expect(JSON.stringify(seen)).not.toMatch(new RegExp(`second|${second.id}`))
+  expect(await messagesOf(owner)).toContain('splitMemberGone')
+})
+
+it('deletes the splits of an owner who deletes their data', async () => {
+  const { owner, first, url } = await sharedRent()
+  await first.put(`${url}/payments/${FEB}`, { paid: true })
+  await owner.post('/account/delete')
+  expect([await first.list('/splits'), await syncedSplits(first)]).toEqual([[], []])
+  expect(await messagesOf(first)).toEqual(['splitDeleted'])
+})
