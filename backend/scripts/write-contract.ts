@@ -15,7 +15,9 @@ import { allRoutes } from '../src/features'
 import { openSqlite } from '../src/repository/database/sqlite'
 import type { Api } from '../src/transport/api'
 
-const api = Fastify().setValidatorCompiler(validatorCompiler).setSerializerCompiler(serializerCompiler)
+const api = Fastify()
+  .setValidatorCompiler(validatorCompiler)
+  .setSerializerCompiler(serializerCompiler)
 await api.register(swagger, {
   openapi: {
     openapi: '3.1.0',

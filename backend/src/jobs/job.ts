@@ -19,7 +19,7 @@ export async function runIfDue(context: Context, job: Job): Promise<number> {
 
 /** Runs the jobs until nothing is due, the work that they make for each other included. */
 export async function runUntilIdle(context: Context, jobs: Job[]): Promise<void> {
-  for (let done = 1; done > 0; ) {
+  for (let done = 1; done > 0;) {
     done = 0
     for (const job of jobs) done += await runIfDue(context, job)
   }

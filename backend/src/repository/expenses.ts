@@ -22,7 +22,8 @@ function selectStored(db: Db) {
 type StoredRow = Awaited<ReturnType<ReturnType<typeof selectStored>['execute']>>[number]
 
 function toStored(row: StoredRow): StoredExpense {
-  const { id, name, category, reminderLeadDays, note, status, nextDueDate, remindFrom, wakeAt } = row
+  const { id, name, category, reminderLeadDays, note, status, nextDueDate, remindFrom, wakeAt } =
+    row
   const history: Omit<Expense, 'id' | keyof ExpenseDetails> = JSON.parse(row.history)
   return {
     ownerId: row.ownerId,
@@ -33,7 +34,11 @@ function toStored(row: StoredRow): StoredExpense {
 }
 
 export async function findExpenses(db: Db, ids: readonly string[]): Promise<StoredExpense[]> {
-  return (await selectStored(db).where(isOneOf(db, 'id', ids)).execute()).map(toStored)
+  return (
+    await selectStored(db)
+      .where(isOneOf(db, 'id', ids))
+      .execute()
+  ).map(toStored)
 }
 
 export async function findExpensesOf(db: Db, ownerId: string): Promise<StoredExpense[]> {
@@ -77,13 +82,11 @@ export async function listSummaries(db: Db, ownerId: string, afterId: string, li
     .orderBy('id')
     .limit(limit)
     .execute()
-  return rows.map(
-    (row): ExpenseSummary => ({
-      ...row,
-      autoPay: row.autoPay === 1,
-      attachmentIds: row.attachmentIds === '[]' ? [] : JSON.parse(row.attachmentIds),
-    }),
-  )
+  return rows.map((row): ExpenseSummary => ({
+    ...row,
+    autoPay: row.autoPay === 1,
+    attachmentIds: row.attachmentIds === '[]' ? [] : JSON.parse(row.attachmentIds),
+  }))
 }
 
 export async function countExpenses(db: Db, ownerId: string): Promise<number> {

@@ -34,7 +34,9 @@ export function insertOccasions(db: Db, occasions: Occasion[]) {
 /** Returns the rows whose slot was still free that day. */
 export async function insertNotifications(db: Db, rows: NotificationRow[]) {
   const ending = sql`on conflict ("userId", day, slot) do nothing returning id`
-  const inserted = new Set((await insertMany(db, 'notifications', rows, ending)).map(({ id }) => id))
+  const inserted = new Set(
+    (await insertMany(db, 'notifications', rows, ending)).map(({ id }) => id),
+  )
   return rows.filter(({ id }) => inserted.has(id))
 }
 
@@ -63,5 +65,9 @@ export function listNotifications(db: Db, userId: string, before: string[], limi
 }
 
 export async function setRead(db: Db, ids: readonly string[]): Promise<void> {
-  await db.updateTable('notifications').set({ read: 1 }).where(isOneOf(db, 'id', ids)).execute()
+  await db
+    .updateTable('notifications')
+    .set({ read: 1 })
+    .where(isOneOf(db, 'id', ids))
+    .execute()
 }

@@ -36,5 +36,8 @@ export function postponeDeliveries(db: Db, rows: Pick<OutboxRow, 'id' | 'tries' 
 }
 
 export async function deleteDeliveries(db: Db, ids: string[]): Promise<void> {
-  await db.deleteFrom('outbox').where(isOneOf(db, 'id', ids)).execute()
+  await db
+    .deleteFrom('outbox')
+    .where(isOneOf(db, 'id', ids))
+    .execute()
 }

@@ -18,7 +18,11 @@ export function findUserByEmail(db: Db, email: string): Promise<UserRow | undefi
 }
 
 export function findUsers(db: Db, ids: readonly string[]): Promise<UserRow[]> {
-  return db.selectFrom('users').selectAll().where(isOneOf(db, 'id', ids)).execute()
+  return db
+    .selectFrom('users')
+    .selectAll()
+    .where(isOneOf(db, 'id', ids))
+    .execute()
 }
 
 export function lockUser(db: Db, id: string): Promise<UserRow | undefined> {

@@ -29,7 +29,10 @@ export function instantAt(date: CalendarDate, hour: number, timeZone: string): n
   return instant
 }
 
-export function reminderAt(day: CalendarDate, { reminderHour, timeZone }: ReminderSettings): number {
+export function reminderAt(
+  day: CalendarDate,
+  { reminderHour, timeZone }: ReminderSettings,
+): number {
   return instantAt(day, reminderHour, timeZone)
 }
 

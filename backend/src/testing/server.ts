@@ -25,7 +25,10 @@ export async function startServer(now = '2027-01-06T08:00:00Z', given: Partial<C
       const headers = token ? { authorization: `Bearer ${token}` } : {}
       const response = await standin.api.inject({ method, url, payload, headers, remoteAddress })
       const isJson = String(response.headers['content-type']).includes('json')
-      return { status: response.statusCode, body: (isJson ? response.json() : response.body) as any }
+      return {
+        status: response.statusCode,
+        body: (isJson ? response.json() : response.body) as any,
+      }
     }
     const succeeding = (method: string) => async (url: string, payload?: any) => {
       const { status, body } = await send(method, url, payload)
@@ -46,7 +49,11 @@ export async function startServer(now = '2027-01-06T08:00:00Z', given: Partial<C
   }
 
   const anonymous = client()
-  const signedIn = ({ token, user }: any) => ({ ...client(token), token, ...{ id: user.id, email: user.email } })
+  const signedIn = ({ token, user }: any) => ({
+    ...client(token),
+    token,
+    ...{ id: user.id, email: user.email },
+  })
   const mailTo = (email: string) => standin.mails.filter(({ to }) => to === email)
 
   async function requestCode(email: string) {
@@ -66,7 +73,9 @@ export async function startServer(now = '2027-01-06T08:00:00Z', given: Partial<C
       signedIn(await anonymous.post('/auth/signup', { email, password: PASSWORD, ...profile })),
     /** With a code, which verifies the address. */
     signUpVerified: async (email = 'owner@example.test', profile = {}) =>
-      signedIn(await anonymous.post('/auth/code', { email, code: await requestCode(email), ...profile })),
+      signedIn(
+        await anonymous.post('/auth/code', { email, code: await requestCode(email), ...profile }),
+      ),
     moveClock: (to: string, options: { downtime?: boolean } = {}) =>
       anonymous.put('/standin/clock', { to, ...options }),
   }

@@ -20,7 +20,8 @@ function asRefusal(error: FastifyError): Refusal | undefined {
       path: instancePath.split('/').slice(1),
       message,
     }))
-    const namesNothing = error.validationContext === 'params' && /id$/i.test(issues[0]?.path[0] ?? '')
+    const namesNothing =
+      error.validationContext === 'params' && /id$/i.test(issues[0]?.path[0] ?? '')
     return namesNothing ? notFound('record') : invalidInput(issues)
   }
   if (error.statusCode === 413) return new Refusal('too_large', 'too_large', error.message)

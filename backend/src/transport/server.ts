@@ -11,8 +11,10 @@ const MAX_JSON_BYTES = 1024 * 1024
 
 function acceptEmptyJsonBodies(api: Api): void {
   const parse = api.getDefaultJsonParser('error', 'error')
-  api.addContentTypeParser<string>('application/json', { parseAs: 'string' }, (request, body, done) =>
-    body === '' ? done(null, undefined) : parse(request, body, done),
+  api.addContentTypeParser<string>(
+    'application/json',
+    { parseAs: 'string' },
+    (request, body, done) => (body === '' ? done(null, undefined) : parse(request, body, done)),
   )
 }
 

@@ -8,4 +8,11 @@ import type { ExpenseTables } from './expenses'
 import type { SplitTables } from './splits'
 
 export interface Tables
-  extends AccountTables, AlertTables, BillingTables, AttachmentTables, BudgetTables, ExpenseTables, SplitTables {}
+  extends
+    AccountTables,
+    AlertTables,
+    BillingTables,
+    AttachmentTables,
+    BudgetTables,
+    ExpenseTables,
+    SplitTables {}

@@ -79,11 +79,13 @@ export async function redeemCode(
   await spendUses(context, WRONG_CODES, { account: email, client })
   const session = await transact(context, async (work) => {
     // A wrong code returns instead of throwing, so that its try is committed.
-    if ((await spendTry(work.db, digest(email), work.now)) !== digest(email + code)) return undefined
+    if ((await spendTry(work.db, digest(email), work.now)) !== digest(email + code))
+      return undefined
     await deleteCode(work.db, digest(email))
     return signInVerified(work, await accountFor(work, email, profile), callerId)
   })
-  if (!session) throw invalid({ code: 'That code is wrong or has expired. Check it, or get a new one' })
+  if (!session)
+    throw invalid({ code: 'That code is wrong or has expired. Check it, or get a new one' })
   await refundUse(context, WRONG_CODES, { account: email, client })
   return session
 }

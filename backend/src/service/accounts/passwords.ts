@@ -77,8 +77,11 @@ export async function changePassword(
   { password, currentPassword }: PasswordChange,
   client: string,
 ): Promise<User> {
-  const vouched = codeEnteredAt !== null && context.clock.now() - codeEnteredAt < CODE_VOUCHES_FOR_MS
-  const refusal = invalid({ currentPassword: 'Enter your current password, or sign in with a code' })
+  const vouched =
+    codeEnteredAt !== null && context.clock.now() - codeEnteredAt < CODE_VOUCHES_FOR_MS
+  const refusal = invalid({
+    currentPassword: 'Enter your current password, or sign in with a code',
+  })
   if (user.passwordHash !== null && !vouched) {
     const caller = { account: user.email, client }
     if (!currentPassword) throw refusal
