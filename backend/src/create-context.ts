@@ -2,7 +2,6 @@ import { pino } from 'pino'
 import { systemClock } from './clock'
 import { features } from './features'
 import { createLocalBillingGateway } from './gateways/billing'
-import { createLocalFileStore } from './gateways/files'
 import { consoleMailer } from './gateways/mailer'
 import { createLocalPushGateway } from './gateways/push'
 import type { Database } from './repository/database/database'
@@ -20,7 +19,6 @@ export function createContext(database: Database, given: Partial<Context> = {}):
     mailer: consoleMailer,
     push: createLocalPushGateway(PUSHES_KEPT),
     billing: createLocalBillingGateway(database, clock),
-    files: createLocalFileStore(database),
     publicUrl: 'http://localhost',
     rateLimited: true,
     hooks: features.flatMap(({ hooks }) => hooks ?? []),

@@ -10,4 +10,5 @@ export const collectionJob: Job = {
       ? context.clock.now()
       : earliest(context.db, 'subscriptions', 'dueAt'),
   runBatch: (context) => collectorOf(context).sweep(),
+  finish: (context) => collectorOf(context).finish(),
 }

@@ -9,6 +9,8 @@ export interface Job {
   runBatch(context: Context): Promise<number>
   /** It follows a request within moments, so the stand-in finishes it before it answers. */
   followsRequests?: boolean
+  /** Waits for work that outlives its batch, when the process stops. */
+  finish?(context: Context): Promise<void>
 }
 
 /** Returns how much work was done. */

@@ -25,6 +25,7 @@ export function startJobs(context: Context, jobs: Job[]): () => Promise<void> {
         await rest(AFTER_FAILURE_MS)
       }
     }
+    await job.finish?.(context)
   })
 
   return async () => {

@@ -52,7 +52,8 @@ export async function startServer(now = '2027-01-06T08:00:00Z', given: Partial<C
   const signedIn = ({ token, user }: any) => ({
     ...client(token),
     token,
-    ...{ id: user.id, email: user.email },
+    id: user.id,
+    email: user.email,
   })
   const mailTo = (email: string) => standin.mails.filter(({ to }) => to === email)
 

@@ -19,7 +19,7 @@ function acceptEmptyJsonBodies(api: Api): void {
 }
 
 /** The API is not yet started, so that a caller can add to it. */
-export function createApi(context: Context, routes: Routes[], trustProxy?: string): Api {
+export function createApi(context: Context, routes: Routes[], trustProxy?: string[]): Api {
   const loggerInstance: FastifyBaseLogger = context.log
   const api = Fastify({
     loggerInstance,

@@ -10,7 +10,6 @@ import { insights } from './en/insights'
 import { mail } from './en/mail'
 import { splitAlerts } from './en/split-alerts'
 import { splits } from './en/splits'
-import { attachments } from './en/attachments'
 import { budget } from './en/budget'
 import { deletion } from './en/deletion'
 import { payer } from './en/payer'
@@ -26,7 +25,6 @@ export const en = {
   insights,
   mail,
   splits,
-  attachments,
   budget,
   deletion,
   payer,

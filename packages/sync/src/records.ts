@@ -18,7 +18,6 @@ export const NO_RECORDS: Records = {
   split: new Map(),
   subscription: new Map(),
   budget: new Map(),
-  attachment: new Map(),
 }
 
 export const RECORD_KINDS = Object.keys(NO_RECORDS) as RecordKind[]

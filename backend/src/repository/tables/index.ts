@@ -2,17 +2,9 @@
 import type { AccountTables } from './accounts'
 import type { AlertTables } from './alerts'
 import type { BillingTables } from './billing'
-import type { AttachmentTables } from './attachments'
 import type { BudgetTables } from './budgets'
 import type { ExpenseTables } from './expenses'
 import type { SplitTables } from './splits'
 
 export interface Tables
-  extends
-    AccountTables,
-    AlertTables,
-    BillingTables,
-    AttachmentTables,
-    BudgetTables,
-    ExpenseTables,
-    SplitTables {}
+  extends AccountTables, AlertTables, BillingTables, BudgetTables, ExpenseTables, SplitTables {}

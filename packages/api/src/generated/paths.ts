@@ -2607,12 +2607,6 @@ export interface paths {
                                     }[];
                                     removed: string[];
                                 };
-                                attachment?: {
-                                    saved: {
-                                        id: string;
-                                    }[];
-                                    removed: string[];
-                                };
                             };
                             cursor: number;
                             more: boolean;

@@ -2,7 +2,6 @@ import { PAYMENT_STATES } from '@dueday/domain'
 import { z } from 'zod'
 import { MAX_EDITS_PER_SYNC } from '../limits'
 import { userSchema } from './accounts'
-import { attachmentSchema } from './attachments'
 import { payerSubscriptionSchema } from './billing'
 import { budgetSchema } from './budgets'
 import { amountSchema, dateSchema, errorSchema, idSchema } from './common'
@@ -18,7 +17,6 @@ export const syncedRecordSchemas = {
   split: splitViewSchema,
   subscription: payerSubscriptionSchema,
   budget: budgetSchema,
-  attachment: attachmentSchema,
 }
 export type RecordKind = keyof typeof syncedRecordSchemas
 export type SyncedRecords = { [Kind in RecordKind]: z.output<(typeof syncedRecordSchemas)[Kind]> }
@@ -79,7 +77,6 @@ export const syncResponseSchema = z.object({
     split: changesSchema(syncedRecordSchemas.split),
     subscription: changesSchema(syncedRecordSchemas.subscription),
     budget: changesSchema(syncedRecordSchemas.budget),
-    attachment: changesSchema(syncedRecordSchemas.attachment),
   }),
   cursor: z.int(),
   /** More changes wait behind `cursor`. */

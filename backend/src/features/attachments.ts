@@ -1,4 +1,0 @@
-// Yours to fill (insights).
-import type { Feature } from './feature'
-
-export const attachments: Feature = {}

@@ -1,4 +1,0 @@
-// Yours to fill.
-import type { Kysely } from 'kysely'
-
-export async function up(_db: Kysely<unknown>): Promise<void> {}
