@@ -133,7 +133,7 @@ export function updateSubscriptions(
 ) {
   const narrowed = rows.map((row) => {
     const kept: Record<string, unknown> & { id: string } = { id: row.id }
-    for (const column of columns) kept[column] = row[column]
+    for (const column of columns) if (column !== 'id') kept[column] = row[column]
     return kept
   })
   return updateMany(db, 'subscriptions', narrowed)
