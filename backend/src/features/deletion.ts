@@ -1,4 +1,5 @@
-// Yours to fill (insights).
+import { purgeJob } from '../jobs/purge'
+import { deletionRoutes } from '../transport/routes/deletion'
 import type { Feature } from './feature'
 
-export const deletion: Feature = {}
+export const deletion: Feature = { routes: [deletionRoutes], jobs: [purgeJob] }

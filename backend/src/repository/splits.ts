@@ -27,6 +27,14 @@ export const findSplitsOf = (db: Db, userId: string, afterId = '') =>
 
 export const lockSplitsOf = (db: Db, userId: string) => lock(db, ofUser(db, userId))
 
+/** Reads every split, since no index holds closed invitations. It may return a few too many. */
+export function lockSplitsNaming(db: Db, { id, email }: { id: string; email: string }) {
+  const naming = selectRecords(db).where((row) =>
+    row.or([id, email].map((text) => row('record', 'like', `%"${text}"%`))),
+  )
+  return lock(db, naming)
+}
+
 export async function lockSplit(db: Db, by: 'id' | 'expenseId', value: string) {
   return (await lock(db, selectRecords(db).where(by, '=', value))).at(0)
 }
@@ -57,20 +65,4 @@ export async function upsertSplit(db: Db, split: Split): Promise<void> {
 
 export async function deleteSplit(db: Db, id: string): Promise<void> {
   await db.deleteFrom('splits').where('id', '=', id).execute()
-}
-
-export function findSplitAlerts(db: Db, splitId: string, userIds: readonly string[]) {
-  return db
-    .selectFrom('notifications')
-    .select(['id', 'userId', 'params'])
-    .where(isOneOf(db, 'userId', userIds))
-    .where('refId', '=', splitId)
-    .execute()
-}
-
-export async function deleteSplitAlerts(db: Db, ids: readonly string[]): Promise<void> {
-  await db
-    .deleteFrom('notifications')
-    .where(isOneOf(db, 'id', ids))
-    .execute()
 }

@@ -11,6 +11,7 @@ import {
   type SubscriptionFilter,
 } from '../../repository/billing/subscriptions'
 import { deleteTotal } from '../../repository/billing/totals'
+import { forgetAlerts } from '../deletion/forget-alerts'
 import { cancelLocked } from './actions'
 import { changesIn } from './changes'
 import { payerColumns } from './customer-search'
@@ -73,13 +74,12 @@ async function eraseProvider(work: Work, userId: string): Promise<void> {
   if (!provider) return
   const providerId = provider.id
   await updatePlansOf(db, providerId, { archivedAt: now })
+  await forgetAlerts(work, await listSubscriptionIds(db, { providerId }))
+  // The last alert names the plan, so that payers know what ended, but no longer the business.
+  await updateProvider(db, providerId, { businessName: 'Closed business' })
   await cancelAll(work, userId, { providerId })
   await updatePlansOf(db, providerId, { name: 'Closed plan', description: null })
-  await updateProvider(db, providerId, {
-    userId: null,
-    businessName: 'Closed business',
-    settlementAccountRef: '',
-  })
+  await updateProvider(db, providerId, { userId: null, settlementAccountRef: '' })
   await showRenaming(work, providerId)
 }
 

@@ -1,34 +1,47 @@
-import { erasePerson, followExpense, OWNER_SEAT, withSeat, type Split } from '@dueday/domain'
 import {
-  deleteSplit,
-  deleteSplitAlerts,
-  findSplitAlerts,
-  lockSplitsOf,
-} from '../../repository/splits'
+  erasePerson,
+  followExpense,
+  OWNER_SEAT,
+  personName,
+  reach,
+  withSeat,
+  type Split,
+} from '@dueday/domain'
+import { listSyncedIds } from '../../repository/deletion'
+import { deleteSplit, lockSplitsNaming } from '../../repository/splits'
 import type { UserRow } from '../../repository/tables/accounts'
+import { forgetAlerts } from '../deletion/forget-alerts'
 import type { Work } from '../work'
 import { splitToday } from './access'
-import { saveSplit, userIdsIn } from './save'
+import { saveSplit } from './save'
 
-/** Other people's inboxes name the user too. */
-async function forgetAlerts(work: Work, split: Split, user: UserRow) {
-  const seats = split.seats.filter(({ userId }) => userId === user.id)
-  const names = new Set(seats.flatMap(({ name, email }) => [name, email]))
-  const alerts = (await findSplitAlerts(work.db, split.id, userIdsIn(split))).filter(
-    ({ params }) => split.ownerId === user.id || names.has(JSON.parse(params).person),
-  )
-  await deleteSplitAlerts(
-    work.db,
-    alerts.map(({ id }) => id),
-  )
-  for (const { userId, id } of alerts) work.changed(userId, 'notification', id)
+/** An invitation holds the address even if it never reached the account. */
+function withInvitationsOf(user: UserRow, split: Split): Split {
+  const seat = split.seats.find(({ email, userId }) => email === user.email && !userId)
+  return seat ? reach(split, seat.id, user) : split
+}
+
+/** Alerts hold names as they were then, so one stays only if it names somebody who remains. */
+async function forgetSplitAlerts(work: Work, user: UserRow, splits: Split[]) {
+  const byId = new Map(splits.map((split) => [split.id, split]))
+  const ids = [...byId.keys(), ...(await listSyncedIds(work.db, user.id, 'split'))]
+  await forgetAlerts(work, ids, ({ owner, person }, id) => {
+    const split = byId.get(id)
+    if (!split) return [owner, person].some((n) => n === user.displayName || n === user.email)
+    if (split.ownerId === user.id) return true
+    const others = split.seats.filter(({ userId }) => userId !== user.id)
+    return !!person && !others.some((seat) => person === personName(seat) || person === seat.email)
+  })
 }
 
 /** Deletes the user's own splits, and takes them out of other people's. */
 export async function eraseSplitData(work: Work, user: UserRow): Promise<void> {
-  for (const split of await lockSplitsOf(work.db, user.id)) {
+  const splits = (await lockSplitsNaming(work.db, user))
+    .map((split) => withInvitationsOf(user, split))
+    .filter(({ seats }) => seats.some(({ userId }) => userId === user.id))
+  await forgetSplitAlerts(work, user, splits)
+  for (const split of splits) {
     const today = splitToday(split, work.now)
-    await forgetAlerts(work, split, user)
     if (split.ownerId === user.id) {
       const nameless = withSeat(split, OWNER_SEAT, { name: null, email: '' })
       await saveSplit(work, split, followExpense(nameless, null, today))
