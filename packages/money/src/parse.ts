@@ -28,8 +28,10 @@ function read(number: string, decimalMark: '.' | ',') {
   return { whole: whole.replaceAll(' ', ''), fraction }
 }
 
+// Amounts are shown in Latin digits, and some Arabic locales use other marks with those.
 function usesDecimalComma(locale: string): boolean {
-  return new Intl.NumberFormat(locale, { minimumFractionDigits: 1 }).format(1).includes(',')
+  const options = { numberingSystem: 'latn', minimumFractionDigits: 1 }
+  return new Intl.NumberFormat(locale, options).format(1).includes(',')
 }
 
 function labelProblem(label: string, currency: string): AmountProblem | undefined {

@@ -1,0 +1,156 @@
+import { addDays } from '@dueday/dates'
+import fc from 'fast-check'
+import { describe, expect, it } from 'vitest'
+import { CYCLES, nthDate } from './cadence'
+import { dueDateOn, dueDatesIn, nextDue, openDueDates, recordedDueDates } from './due-dates'
+import { applyExpenseEdit, newExpense } from './edits'
+import { currentFields } from './expense'
+
+const FIELDS = {
+  name: 'Rent',
+  category: 'housing',
+  reminderLeadDays: 3,
+  note: null,
+  amountMinor: 1000,
+  currency: 'USD',
+  cycle: 'monthly',
+  customDays: null,
+  startDate: '2027-06-01',
+  trialEndDate: null,
+  status: 'active',
+  autoPay: false,
+}
+
+const stamp = (on) => ({ at: Date.parse(on), on })
+const added = (on, fields = {}) => newExpense('rent', { ...FIELDS, ...fields }, stamp(on))
+const edited = (bill, on, edit) => applyExpenseEdit('rent', bill, edit, stamp(on))
+const changed = (bill, on, fields) => edited(bill, on, { kind: 'change', fields })
+const marked = (bill, on, dueDate, state = 'paid') =>
+  edited(bill, on, { kind: 'mark', dates: [{ dueDate, state }] })
+const open = (bill, today, count = 3) => openDueDates(bill, today, count).map(({ date }) => date)
+
+it('has nothing due during a trial, and counts from its end', () => {
+  const bill = added('2027-06-01', { trialEndDate: '2027-06-15' })
+  expect(open(bill, '2027-06-01', 2)).toEqual(['2027-06-15', '2027-07-15'])
+  expect(currentFields(bill, '2027-06-15').status).toBe('trial')
+  expect(currentFields(bill, '2027-06-16').status).toBe('active')
+})
+
+it('shows dates from before it was added as paid, unless told otherwise', () => {
+  const bill = added('2027-08-10')
+  expect(nextDue(bill, '2027-08-10').date).toBe('2027-09-01')
+  expect(dueDateOn(bill, '2027-08-01', '2027-08-10').state).toBe('paid')
+  expect(recordedDueDates(bill, '2027-08-10')).toEqual([])
+  const unpaid = marked(bill, '2027-08-10', '2027-08-01', 'due')
+  expect(open(unpaid, '2027-08-10', 2)).toEqual(['2027-08-01', '2027-09-01'])
+})
+
+it('keeps an unpaid date next, even when a later one is paid', () => {
+  const bill = marked(added('2027-05-20'), '2027-07-01', '2027-07-01')
+  expect(open(bill, '2027-09-10')).toEqual(['2027-06-01', '2027-08-01', '2027-09-01'])
+})
+
+it('brings no backlog after a pause', () => {
+  const paused = changed(added('2027-05-20'), '2027-06-10', { status: 'paused' })
+  expect(open(paused, '2027-09-10')).toEqual(['2027-06-01'])
+  const resumed = changed(paused, '2027-09-10', { status: 'active' })
+  expect(open(resumed, '2027-09-10')).toEqual(['2027-06-01', '2027-10-01', '2027-11-01'])
+})
+
+it.each([
+  ['2027-06-01', '2027-06-02'],
+  ['2027-06-25', '2027-06-26'],
+  ['2027-06-25', '2027-06-02'],
+])('does not bill June again once %s is paid and the day moves on %s', (dueDate, today) => {
+  const paid = marked(added('2027-05-20', { startDate: dueDate }), addDays(today, -1), dueDate)
+  expect(nextDue(changed(paid, today, { startDate: '2027-06-05' }), today).date).toBe('2027-07-05')
+})
+
+describe('any bill', () => {
+  const RUNS = { seed: 1, numRuns: 300 }
+  const RANGE = { from: '2027-01-01', through: '2029-06-30' }
+  const day = (offset) => addDays(RANGE.from, offset)
+  const days = fc.nat(500).map(day)
+  const terms = {
+    cycle: fc.constantFrom(...CYCLES),
+    customDays: fc.integer({ min: 5, max: 90 }),
+    startDate: days,
+    trialEndDate: fc.option(days),
+    amountMinor: fc.integer({ min: 1, max: 9999 }),
+    autoPay: fc.boolean(),
+  }
+  const changes = fc.record(
+    { ...terms, status: fc.constantFrom('active', 'paused', 'cancelled') },
+    { requiredKeys: [] },
+  )
+  const steps = fc.tuple(
+    fc.integer({ min: 1, max: 60 }),
+    fc.oneof(changes, fc.constantFrom('paid', 'skipped')),
+  )
+  const lives = fc
+    .tuple(fc.record(terms), fc.array(steps, { maxLength: 8 }))
+    .map(([first, later]) => {
+      let today = day(100)
+      let bill = added(today, first)
+      for (const [wait, step] of later) {
+        today = addDays(today, wait)
+        const next = nextDue(bill, today)
+        if (typeof step !== 'string') bill = changed(bill, today, step)
+        else if (next) bill = marked(bill, today, next.date, step)
+      }
+      return { bill, today: addDays(today, 1) }
+    })
+
+  it('falls due on its anchor plus whole cycles', () => {
+    fc.assert(
+      fc.property(fc.record(terms), (fields) => {
+        const anchor = [fields.startDate, fields.trialEndDate ?? ''].sort()[1]
+        const dates = dueDatesIn(added(day(100), fields), RANGE, day(100)).map(({ date }) => date)
+        expect(dates).toEqual(dates.map((_, n) => nthDate(anchor, fields, n)))
+        expect(nthDate(anchor, fields, dates.length) > RANGE.through).toBe(true)
+      }),
+      RUNS,
+    )
+  })
+
+  it('gives each date once and in order, wherever the reading starts', () => {
+    fc.assert(
+      fc.property(lives, days, ({ bill, today }, from) => {
+        const all = dueDatesIn(bill, RANGE, today)
+        const dates = all.map(({ date }) => date)
+        expect(dates).toEqual([...new Set(dates)].sort())
+        expect(dueDatesIn(bill, { ...RANGE, from }, today)).toEqual(
+          all.filter(({ date }) => date >= from),
+        )
+      }),
+      RUNS,
+    )
+  })
+
+  it('keeps its past and its payments through any change', () => {
+    fc.assert(
+      fc.property(lives, changes, ({ bill, today }, fields) => {
+        const fixed = (expense) =>
+          dueDatesIn(expense, RANGE, today).filter((due) => due.date < today || due.state !== 'due')
+        expect(fixed(changed(bill, today, fields))).toEqual(fixed(bill))
+      }),
+      RUNS,
+    )
+  })
+
+  it('is the same paid twice as once, and as before once undone', () => {
+    fc.assert(
+      fc.property(lives, ({ bill, today }) => {
+        const date = nextDue(bill, today)?.date
+        fc.pre(date !== undefined)
+        const paid = marked(bill, today, date)
+        expect(open(paid, today)).not.toContain(date)
+        expect(dueDatesIn(marked(paid, today, date), RANGE, today)).toEqual(
+          dueDatesIn(paid, RANGE, today),
+        )
+        expect(open(marked(paid, today, date, 'due'), today)).toEqual(open(bill, today))
+      }),
+      RUNS,
+    )
+  })
+})
