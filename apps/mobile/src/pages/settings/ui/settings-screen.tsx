@@ -1,6 +1,8 @@
 import { useTranslation } from 'react-i18next'
 import { useUser } from '@/entities/session'
+import { DeleteMyData } from '@/features/delete-account'
 import { TabScreen } from '@/shared/ui/tab-screen'
+import { DeletionNotice } from '@/widgets/deletion-notice'
 import { AccountSettings } from './account-settings'
 import { MoneySettings } from './money-settings'
 import { ProfileCard } from './profile-card'
@@ -12,6 +14,7 @@ export function SettingsScreen() {
   const isEditable = !useUser().deletionRequestedAt
   return (
     <TabScreen testID="settings-screen" title={t('settings.title')}>
+      <DeletionNotice />
       {isEditable && (
         <>
           <ProfileCard />
@@ -20,6 +23,7 @@ export function SettingsScreen() {
         </>
       )}
       <AccountSettings />
+      {isEditable && <DeleteMyData />}
     </TabScreen>
   )
 }

@@ -1,0 +1,1 @@
+export { DeleteMyData } from './ui/delete-my-data'
