@@ -6,6 +6,7 @@ import { FormError } from './form-error'
 type Props<Values extends FieldValues, Output> = {
   control: Control<Values, unknown, Output>
   label: string
+  disabled?: boolean
   onPress: () => void
   testID?: string
 }

@@ -1,0 +1,6 @@
+export * from './api/commands'
+export * from './api/queries'
+export { customerName, nextStepText, priceText } from './model/texts'
+export { CreatePlanButton } from './ui/create-plan-button'
+export { CustomerRow } from './ui/customer-row'
+export { StateBadge } from './ui/state-badge'

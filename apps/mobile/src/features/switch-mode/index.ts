@@ -1,0 +1,1 @@
+export { ModeSwitch } from './ui/mode-switch'

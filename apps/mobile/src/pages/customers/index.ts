@@ -1,0 +1,1 @@
+export { CustomersScreen } from './ui/customers-screen'

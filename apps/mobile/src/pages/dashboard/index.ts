@@ -1,0 +1,2 @@
+export { DashboardScreen } from './ui/dashboard-screen'
+export { SettlementsScreen } from './ui/settlements-screen'

@@ -1,0 +1,2 @@
+export { NewPlanScreen } from './ui/new-plan-screen'
+export { PlanScreen } from './ui/plan-screen'

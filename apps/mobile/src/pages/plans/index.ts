@@ -1,0 +1,1 @@
+export { PlansScreen } from './ui/plans-screen'
