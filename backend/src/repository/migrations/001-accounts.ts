@@ -1,4 +1,4 @@
-import type { Kysely } from 'kysely'
+import { sql, type Kysely } from 'kysely'
 import { columnTypes } from '../database/dialect'
 import { primary, required } from './columns'
 
@@ -19,6 +19,12 @@ export async function up(db: Kysely<unknown>): Promise<void> {
     .addColumn('pushToken', 'text')
     .addColumn('deletionRequestedAt', 'bigint')
     .addColumn('createdAt', 'bigint', required)
+    .execute()
+  await db.schema
+    .createIndex('users_by_deletion')
+    .on('users')
+    .column('deletionRequestedAt')
+    .where(sql.ref('deletionRequestedAt'), 'is not', null)
     .execute()
 
   await db.schema
