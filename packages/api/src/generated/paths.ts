@@ -2604,6 +2604,13 @@ export interface paths {
                                 budget?: {
                                     saved: {
                                         id: string;
+                                        ownerId: string;
+                                        month: string;
+                                        currency: string;
+                                        totalLimitMinor: number;
+                                        categoryLimits: {
+                                            [key: string]: number;
+                                        };
                                     }[];
                                     removed: string[];
                                 };
@@ -2625,6 +2632,92 @@ export interface paths {
                 };
             };
         };
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/budgets/{month}": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        get: {
+            parameters: {
+                query?: never;
+                header?: never;
+                path: {
+                    month: string;
+                };
+                cookie?: never;
+            };
+            requestBody?: never;
+            responses: {
+                /** @description Default Response */
+                200: {
+                    headers: {
+                        [name: string]: unknown;
+                    };
+                    content: {
+                        "application/json": components["schemas"]["Budget"];
+                    };
+                };
+                /** @description Default Response */
+                default: {
+                    headers: {
+                        [name: string]: unknown;
+                    };
+                    content: {
+                        "application/json": components["schemas"]["Error"];
+                    };
+                };
+            };
+        };
+        put: {
+            parameters: {
+                query?: never;
+                header?: never;
+                path: {
+                    month: string;
+                };
+                cookie?: never;
+            };
+            requestBody: {
+                content: {
+                    "application/json": {
+                        totalLimitMinor: number;
+                        categoryLimits?: {
+                            [key: string]: number;
+                        };
+                        currency?: string;
+                    };
+                };
+            };
+            responses: {
+                /** @description Default Response */
+                200: {
+                    headers: {
+                        [name: string]: unknown;
+                    };
+                    content: {
+                        "application/json": components["schemas"]["Budget"];
+                    };
+                };
+                /** @description Default Response */
+                default: {
+                    headers: {
+                        [name: string]: unknown;
+                    };
+                    content: {
+                        "application/json": components["schemas"]["Error"];
+                    };
+                };
+            };
+        };
+        post?: never;
         delete?: never;
         options?: never;
         head?: never;
@@ -2923,6 +3016,19 @@ export interface components {
             firstChargeAt: string | null;
             subscriptionId: string | null;
             testMode: boolean;
+        };
+        BudgetInput: {
+            id: string;
+            ownerId: string;
+            month: string;
+            currency: string;
+            totalLimitMinor: number;
+            categoryLimits: {
+                [key: string]: number;
+            };
+            setFor: string;
+            projectedMinor: number;
+            paidMinor: number;
         };
         ExpenseInput: {
             name: string;
@@ -3403,6 +3509,19 @@ export interface components {
             firstChargeAt: string | null;
             subscriptionId: string | null;
             testMode: boolean;
+        };
+        Budget: {
+            id: string;
+            ownerId: string;
+            month: string;
+            currency: string;
+            totalLimitMinor: number;
+            categoryLimits: {
+                [key: string]: number;
+            };
+            setFor: string;
+            projectedMinor: number;
+            paidMinor: number;
         };
         Expense: {
             name: string;

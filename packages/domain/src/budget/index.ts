@@ -1,4 +1,2 @@
-// Yours to fill (insights).
-export interface Budget {
-  id: string
-}
+export * from './alerts'
+export * from './budget'

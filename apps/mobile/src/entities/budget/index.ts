@@ -1,0 +1,2 @@
+export { saveBudget } from './api/save-budget'
+export { useBudget, useSpending } from './model/hooks'

@@ -1,0 +1,1 @@
+export { BudgetScreen } from './ui/budget-screen'

@@ -1,0 +1,1 @@
+export { BudgetBar } from './ui/budget-bar'

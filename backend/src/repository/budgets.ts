@@ -1,0 +1,29 @@
+import type { Budget } from '@dueday/domain'
+import type { Db } from './database/database'
+import type { BudgetRow } from './tables/budgets'
+
+const toBudget = (row: BudgetRow): Budget => ({
+  ...row,
+  categoryLimits: JSON.parse(row.categoryLimits),
+})
+
+export async function findBudgetsOf(db: Db, ownerId: string): Promise<Budget[]> {
+  const rows = await db.selectFrom('budgets').selectAll().where('ownerId', '=', ownerId).execute()
+  return rows.map(toBudget)
+}
+
+/** A month that has a budget already keeps its id. */
+export async function upsertBudget(db: Db, { id, ...budget }: Budget): Promise<Budget> {
+  const columns = { ...budget, categoryLimits: JSON.stringify(budget.categoryLimits) }
+  const row = await db
+    .insertInto('budgets')
+    .values({ id, ...columns })
+    .onConflict((conflict) => conflict.columns(['ownerId', 'month']).doUpdateSet(columns))
+    .returningAll()
+    .executeTakeFirstOrThrow()
+  return toBudget(row)
+}
+
+export function deleteBudgetsOf(db: Db, ownerId: string) {
+  return db.deleteFrom('budgets').where('ownerId', '=', ownerId).returning('id').execute()
+}

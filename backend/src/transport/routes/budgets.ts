@@ -1,0 +1,17 @@
+import { budgetPutSchema, budgetReportSchema, monthParamsSchema } from '@dueday/api'
+import { putBudget, readBudget } from '../../service/budgets/budgets'
+import type { Routes } from '../api'
+
+const schema = { params: monthParamsSchema, response: { 200: budgetReportSchema } }
+
+export const budgetRoutes: Routes = (api, context) => {
+  api.get('/budgets/:month', { schema }, ({ user, params }) =>
+    readBudget(context, user, params.month),
+  )
+
+  api.put(
+    '/budgets/:month',
+    { schema: { ...schema, body: budgetPutSchema } },
+    ({ user, params, body }) => putBudget(context, user, params.month, body),
+  )
+}

@@ -1,0 +1,28 @@
+import type { CalendarMonth } from '@dueday/dates'
+import type { Alert } from '../alerts'
+import { isOverLimit, limitUses, type Budget, type MonthSpending } from './budget'
+
+/** The alerts that a month has earned so far. The two of one limit share a slot, earlier first. */
+export function budgetAlerts(
+  budget: Budget,
+  month: CalendarMonth,
+  spending: MonthSpending,
+): Alert[] {
+  return limitUses(budget, spending).flatMap((use) => {
+    const { scope, ...amounts } = use
+    const item = `${month}:${scope}`
+    const alert = (stage: 'Exceeded' | 'Spent'): Alert => ({
+      type: 'over_budget',
+      topic: 'budget',
+      refId: budget.id,
+      item,
+      key: `over_budget:${item}:${stage}`,
+      message: `${scope === 'total' ? 'budget' : 'categoryBudget'}${stage}`,
+      params: { ...amounts, scope, month, currency: budget.currency },
+    })
+    return [
+      ...(isOverLimit(use) ? [alert('Exceeded')] : []),
+      ...(use.paidMinor >= use.limitMinor ? [alert('Spent')] : []),
+    ]
+  })
+}
