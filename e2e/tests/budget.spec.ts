@@ -1,0 +1,23 @@
+import { expect, expectAccessible, openApp, test } from '../support/fixtures'
+
+test('limits are checked, saved and shown again', async ({ page, standin }) => {
+  const owner = await standin.signUp()
+  await openApp(page, owner, '/budget')
+  await page.getByTestId('limit-media').fill('12.3456')
+  await page.getByTestId('save-budget').click()
+  await expect(page.getByText('Enter an amount')).toBeVisible()
+  await expect(page.getByText('USD has 2 decimal places')).toBeVisible()
+  await expectAccessible(page)
+
+  await page.getByTestId('limit-total').fill('20,000.00')
+  await page.getByTestId('limit-media').fill('86,40')
+  await page.getByTestId('save-budget').click()
+  await expect(page.getByTestId('toast')).toContainText('Budget saved')
+  expect(await owner.call('GET', '/budgets/2027-01')).toMatchObject({
+    totalLimitMinor: 2_000_000,
+    categoryLimits: { media: 8640 },
+  })
+
+  await page.goto('/app/budget')
+  await expect(page.getByTestId('limit-media')).toHaveValue('86.40')
+})
