@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next'
 import { useUser } from '@/entities/session'
 import { DeleteMyData } from '@/features/delete-account'
+import { ModeSwitch } from '@/features/switch-mode'
 import { TabScreen } from '@/shared/ui/tab-screen'
 import { DeletionNotice } from '@/widgets/deletion-notice'
 import { AccountSettings } from './account-settings'
@@ -18,6 +19,7 @@ export function SettingsScreen() {
       {isEditable && (
         <>
           <ProfileCard />
+          <ModeSwitch />
           <ReminderSettings />
           <MoneySettings />
         </>
