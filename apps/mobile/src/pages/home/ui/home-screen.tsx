@@ -9,6 +9,7 @@ import { syncNow, usePersonalData } from '@/shared/store'
 import { BelowFold } from '@/shared/ui/below-fold'
 import { TabScreen } from '@/shared/ui/tab-screen'
 import { InboxButton } from '@/widgets/inbox-button'
+import { PastDueCards } from '@/widgets/past-due'
 import { SplitsSummary } from '@/widgets/splits-summary'
 import { agendaOf } from '../model/agenda'
 import { AgendaSections } from './agenda-sections'
@@ -24,6 +25,7 @@ export function HomeScreen() {
       onRefresh={syncNow}
     >
       <StoreGate>
+        <PastDueCards />
         <DeferredMonth />
         <BelowFold>
           <SplitsSummary />

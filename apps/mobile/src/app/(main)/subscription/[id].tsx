@@ -1,0 +1,1 @@
+export { SubscriptionDetailScreen as default } from '@/pages/subscription-detail'

@@ -1,0 +1,1 @@
+export { CheckoutScreen } from './ui/checkout-screen'

@@ -1,0 +1,1 @@
+export { SubscribeScreen } from './ui/subscribe-screen'

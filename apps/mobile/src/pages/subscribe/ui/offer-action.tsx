@@ -1,0 +1,29 @@
+import type { PlanOffer } from '@dueday/api'
+import { router } from 'expo-router'
+import { useTranslation } from 'react-i18next'
+import { PaymentsOfflineHint } from '@/entities/own-subscription'
+import { OnlineButton } from '@/entities/split'
+import { Button } from '@/shared/ui/button'
+
+export function OfferAction({ offer: { id, subscriptionId } }: { offer: PlanOffer }) {
+  const { t } = useTranslation('payer')
+  if (subscriptionId) {
+    return (
+      <Button
+        testID="view-subscription"
+        label={t('offer.view')}
+        onPress={() => router.replace(`/subscription/${subscriptionId}`)}
+      />
+    )
+  }
+  return (
+    <>
+      <PaymentsOfflineHint />
+      <OnlineButton
+        testID="to-checkout"
+        label={t('offer.continue')}
+        action={() => router.push(`/checkout?planId=${id}`)}
+      />
+    </>
+  )
+}

@@ -1,0 +1,1 @@
+export { SubscriptionDetailScreen } from './ui/subscription-detail-screen'

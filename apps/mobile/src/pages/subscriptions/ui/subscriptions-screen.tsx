@@ -1,0 +1,44 @@
+import { isLive } from '@dueday/domain'
+import { useTranslation } from 'react-i18next'
+import { compareText, StoreGate } from '@/entities/entry'
+import { syncNow, useRecords } from '@/shared/store'
+import { Card } from '@/shared/ui/card'
+import { EmptyState } from '@/shared/ui/empty-state'
+import { Section } from '@/shared/ui/section'
+import { StackScreen } from '@/shared/ui/stack-screen'
+import { PastDueCards } from '@/widgets/past-due'
+import { SubscriptionRow } from './subscription-row'
+
+export function SubscriptionsScreen() {
+  const { t } = useTranslation('payer')
+  const all = [...useRecords('subscription')].sort((a, b) => compareText(a.planName, b.planName))
+  const groups = [
+    { title: t('list.live'), members: all.filter(({ state }) => isLive(state)) },
+    { title: t('list.ended'), members: all.filter(({ state }) => !isLive(state)) },
+  ].filter(({ members }) => members.length > 0)
+
+  return (
+    <StackScreen testID="subscriptions-screen" title={t('list.title')} onRefresh={syncNow}>
+      <StoreGate>
+        <PastDueCards />
+        {groups.map(({ title, members }) => (
+          <Section key={title} title={title}>
+            <Card rows>
+              {members.map((one) => (
+                <SubscriptionRow key={one.id} subscription={one} />
+              ))}
+            </Card>
+          </Section>
+        ))}
+        {all.length === 0 && (
+          <EmptyState
+            testID="subscriptions-empty"
+            icon="card-outline"
+            title={t('list.emptyTitle')}
+            message={t('list.emptyMessage')}
+          />
+        )}
+      </StoreGate>
+    </StackScreen>
+  )
+}

@@ -1,0 +1,1 @@
+export { PastDueCards } from './ui/past-due-cards'
