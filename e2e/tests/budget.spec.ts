@@ -21,3 +21,21 @@ test('limits are checked, saved and shown again', async ({ page, standin }) => {
   await page.goto('/app/budget')
   await expect(page.getByTestId('limit-media')).toHaveValue('86.40')
 })
+
+test('acceptance 5: spending past the budget alerts once and turns the bar red', async ({
+  page,
+  standin,
+}) => {
+  const owner = await standin.signUp()
+  await owner.call('PUT', '/budgets/2027-01', { totalLimitMinor: 2_000_000 })
+  const rent = { name: 'Rent', currency: 'USD', cycle: 'monthly', startDate: '2027-01-31' }
+  await owner.call('POST', '/expenses', { ...rent, amountMinor: 2_100_000 })
+  await standin.moveClock('2027-01-27T12:00:00Z')
+
+  await openApp(page, owner)
+  await expect(page.getByTestId('budget-status')).toHaveText('$1,000.00 over budget')
+  const fill = page.getByTestId('budget-progress-fill')
+  await expect(fill).toHaveCSS('background-color', 'rgb(220, 38, 38)')
+  const { items } = await owner.call('GET', '/notifications')
+  expect(items.map(({ type }: { type: string }) => type)).toEqual(['over_budget'])
+})
