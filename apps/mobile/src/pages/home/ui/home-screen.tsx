@@ -8,6 +8,8 @@ import { useToday } from '@/shared/clock'
 import { syncNow, usePersonalData } from '@/shared/store'
 import { BelowFold } from '@/shared/ui/below-fold'
 import { TabScreen } from '@/shared/ui/tab-screen'
+import { BudgetBar } from '@/widgets/budget-bar'
+import { DeletionNotice } from '@/widgets/deletion-notice'
 import { InboxButton } from '@/widgets/inbox-button'
 import { PastDueCards } from '@/widgets/past-due'
 import { SplitsSummary } from '@/widgets/splits-summary'
@@ -24,6 +26,7 @@ export function HomeScreen() {
       actions={<InboxButton />}
       onRefresh={syncNow}
     >
+      <DeletionNotice />
       <StoreGate>
         <PastDueCards />
         <DeferredMonth />
@@ -47,6 +50,7 @@ const Month = memo(function Month({ data, today }: { data: PersonalData; today: 
   return (
     <>
       <MonthSummary data={data} today={today} />
+      <BudgetBar />
       <AgendaSections agenda={agendaOf(data.expenses, commitments, today)} today={today} />
     </>
   )
