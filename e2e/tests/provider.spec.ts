@@ -16,8 +16,8 @@ async function studio(standin: Standin) {
   return provider
 }
 
-const addPlan = (provider: Account) =>
-  provider.call('POST', '/plans', { name: 'Yoga', amountMinor: 4500, interval: 'monthly' })
+const addPlan = (provider: Account, name = 'Yoga') =>
+  provider.call('POST', '/plans', { name, amountMinor: 4500, interval: 'monthly' })
 
 async function subscribe(
   standin: Standin,
@@ -131,4 +131,33 @@ test('customers are filtered and searched, and cannot be changed offline', async
   await expect(page.getByTestId('cancel-customer')).toBeEnabled()
   await context.setOffline(true)
   await expect(page.getByTestId('cancel-customer')).toBeDisabled()
+})
+
+test('the mode switch asks for a business profile only the first time', async ({
+  page,
+  standin,
+}) => {
+  await openApp(page, await standin.signUp(), '/settings')
+  await page.getByTestId('mode-switch').click()
+  await page.getByTestId('business-name').fill('Studio')
+  await page.getByTestId('save-business').click()
+  await expect(page).toHaveURL('/app/dashboard')
+
+  await page.getByTestId('tab-settings').click()
+  await page.getByTestId('mode-switch').click()
+  await expect(page.getByTestId('tab-home')).toBeVisible()
+  await page.getByTestId('mode-switch').click()
+  await expect(page.getByTestId('tab-dashboard')).toBeVisible()
+})
+
+test('a long list loads its next page as it is scrolled', async ({ page, standin }) => {
+  const provider = await studio(standin)
+  for (let count = 0; count < 51; count++) await addPlan(provider, `Class ${count}`)
+  const { items } = await provider.call('GET', '/plans')
+  await openApp(page, provider, '/plans')
+  await page.getByText(items[2].name, { exact: true }).hover()
+  await expect(async () => {
+    await page.mouse.wheel(0, 3000)
+    await expect(page.getByText(items[50].name, { exact: true })).toBeVisible({ timeout: 500 })
+  }).toPass({ timeout: 30_000 })
 })
