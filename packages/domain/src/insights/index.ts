@@ -1,2 +1,2 @@
-// Yours to fill (insights).
-export const CHART_MONTHS = 12
+export * from './monthly-costs'
+export * from './spending-by-month'

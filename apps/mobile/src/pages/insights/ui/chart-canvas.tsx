@@ -1,0 +1,1 @@
+export { SkiaCanvas as ChartCanvas } from './skia-canvas'

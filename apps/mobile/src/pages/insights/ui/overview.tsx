@@ -1,0 +1,59 @@
+import { router } from 'expo-router'
+import { useTranslation } from 'react-i18next'
+import { View } from 'react-native'
+import { Button } from '@/shared/ui/button'
+import { Card } from '@/shared/ui/card'
+import { EmptyState } from '@/shared/ui/empty-state'
+import { IconCircle } from '@/shared/ui/icon'
+import { MoneyFigure } from '@/shared/ui/money-figure'
+import { Row } from '@/shared/ui/row'
+import { Text } from '@/shared/ui/text'
+import { useInsights } from '../model/use-insights'
+import { CategoriesSection } from './categories-section'
+import { ForeignSection } from './foreign-section'
+import { MonthsSection } from './months-section'
+
+export function Overview() {
+  const { t } = useTranslation('insights')
+  const { currency, months, totalMinor, categories, foreign } = useInsights()
+  const hasMonths = months.some(({ amountMinor }) => amountMinor > 0)
+  const hasCosts = totalMinor > 0
+
+  return (
+    <>
+      {hasCosts && (
+        <View>
+          <Text className="text-muted">{t('perMonth')}</Text>
+          <MoneyFigure testID="monthly-cost" amountMinor={totalMinor} currency={currency} />
+        </View>
+      )}
+      <Card rows>
+        <Row
+          testID="open-budget"
+          leading={<IconCircle name="wallet" />}
+          title={t('budget.title')}
+          subtitle={t('budget.hint')}
+          chevron
+          onPress={() => router.push('/budget')}
+        />
+      </Card>
+      {hasMonths && <MonthsSection months={months} currency={currency} />}
+      {hasCosts && <CategoriesSection categories={categories} currency={currency} />}
+      {foreign.length > 0 && <ForeignSection costs={foreign} currency={currency} />}
+      {!hasMonths && !hasCosts && (
+        <EmptyState
+          testID="insights-empty"
+          icon="pie-chart"
+          title={t('empty.title')}
+          message={t('empty.message', { currency })}
+        >
+          <Button
+            icon="add"
+            label={t('empty.action')}
+            onPress={() => router.push('/expense/new')}
+          />
+        </EmptyState>
+      )}
+    </>
+  )
+}
