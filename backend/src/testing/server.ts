@@ -83,7 +83,6 @@ export async function startServer(now = '2027-01-06T08:00:00Z', given: Partial<C
 }
 
 export type TestServer = Awaited<ReturnType<typeof startServer>>
-export type TestUser = Awaited<ReturnType<TestServer['signUp']>>
 
 export const monthlyBill = (fields = {}) => ({
   name: 'Rent',

@@ -23,7 +23,7 @@ function firstPeriodFrom({ anchorDate, interval }: Calendar, date: CalendarDate)
   return firstIndexFrom(anchorDate, { cycle: interval }, date)
 }
 
-function payable({ id, planName, amountMinor, currency }: PayerSubscription) {
+function payable({ id, planName, amountMinor, currency, state }: PayerSubscription) {
   return {
     source: 'subscription',
     refId: id,
@@ -32,7 +32,8 @@ function payable({ id, planName, amountMinor, currency }: PayerSubscription) {
     amountMinor,
     currency,
     ownMinor: amountMinor,
-    automatic: true,
+    // After a decline the payer may have to act.
+    automatic: state !== 'past_due',
   } as const
 }
 
@@ -78,7 +79,7 @@ export function subscriptionCommitment(
 }
 
 export function subscriptionSubject(
-  { id, planName, businessName, amountMinor, currency }: PayerSubscription,
+  { id, planName, businessName, amountMinor, currency, state }: PayerSubscription,
   message: string,
   params?: AlertSubject['params'],
 ): AlertSubject {

@@ -1,2 +1,2 @@
 export { createExpense, deleteExpense, editExpense, markDueDates } from './api/expense-repository'
-export { useExpense, useExpenses } from './model/hooks'
+export { useExpense } from './model/hooks'

@@ -1,5 +1,3 @@
-import { useRecord, useRecords } from '@/shared/store'
-
-export const useExpenses = () => useRecords('expense')
+import { useRecord } from '@/shared/store'
 
 export const useExpense = (id: string | undefined) => useRecord('expense', id)

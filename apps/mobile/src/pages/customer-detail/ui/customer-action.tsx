@@ -2,10 +2,10 @@ import type { Subscription } from '@dueday/api'
 import { useState } from 'react'
 import { useTranslation } from 'react-i18next'
 import { cancelCustomer, markPaidElsewhere } from '@/entities/provider'
-import { OnlineButton } from '@/entities/split'
 import { money } from '@/shared/lib/money'
 import { showToast } from '@/shared/lib/toasts'
 import { ConfirmSheet } from '@/shared/ui/confirm-sheet'
+import { OnlineButton } from '@/shared/ui/online-button'
 
 const ACTIONS = {
   paidElsewhere: { run: markPaidElsewhere, variant: 'secondary', testID: 'paid-elsewhere' },

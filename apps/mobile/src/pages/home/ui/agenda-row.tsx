@@ -30,7 +30,10 @@ export const AgendaRow = memo(function AgendaRow({ entry, today, ticked, onTick 
   const paid = (entry.state === 'paid') !== ticked
   const waitsForBank = entry.automatic && entry.state === 'due' && !isOverdue(entry, today)
   const hasTick = entry.source !== 'subscription' && !waitsForBank
-  const details = [entry.source === 'share' && t('entry.share'), !hasTick && t('entry.automatic')]
+  const details = [
+    entry.source === 'share' && t('entry.share'),
+    entry.automatic && !hasTick && t('entry.automatic'),
+  ]
 
   return (
     <EntryRow

@@ -1,10 +1,11 @@
 import type { Invitation } from '@dueday/api'
 import { useState } from 'react'
 import { useTranslation } from 'react-i18next'
-import { answerInvitation, OfflineHint, OnlineButton } from '@/entities/split'
+import { answerInvitation, OfflineHint } from '@/entities/split'
 import { goBack } from '@/shared/lib/go-back'
 import { showToast } from '@/shared/lib/toasts'
 import { ConfirmSheet } from '@/shared/ui/confirm-sheet'
+import { OnlineButton } from '@/shared/ui/online-button'
 
 type Props = { id: string; token?: string; invitation: Invitation }
 

@@ -2,9 +2,9 @@ import type { Plan } from '@dueday/api'
 import { useState } from 'react'
 import { useTranslation } from 'react-i18next'
 import { changePlan } from '@/entities/provider'
-import { OnlineButton } from '@/entities/split'
 import { showToast } from '@/shared/lib/toasts'
 import { ConfirmSheet } from '@/shared/ui/confirm-sheet'
+import { OnlineButton } from '@/shared/ui/online-button'
 
 export function ArchiveButton({ plan: { id, name, archived } }: { plan: Plan }) {
   const { t } = useTranslation('billing')

@@ -1,10 +1,10 @@
 import type { Plan } from '@dueday/api'
 import { useTranslation } from 'react-i18next'
 import { changePlan, priceText } from '@/entities/provider'
-import { OnlineButton } from '@/entities/split'
 import { shareLink } from '@/shared/lib/share-link'
 import { Card } from '@/shared/ui/card'
 import { Notice } from '@/shared/ui/notice'
+import { OnlineButton } from '@/shared/ui/online-button'
 import { Text } from '@/shared/ui/text'
 
 export function PlanInvite({ plan }: { plan: Plan }) {

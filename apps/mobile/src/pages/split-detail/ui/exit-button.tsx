@@ -1,9 +1,10 @@
 import { isFormer, seatsOf, type SplitView } from '@dueday/domain'
 import { useState } from 'react'
 import { useTranslation } from 'react-i18next'
-import { leaveSplit, OnlineButton, stopSplit } from '@/entities/split'
+import { leaveSplit, stopSplit } from '@/entities/split'
 import { showToast } from '@/shared/lib/toasts'
 import { ConfirmSheet } from '@/shared/ui/confirm-sheet'
+import { OnlineButton } from '@/shared/ui/online-button'
 
 /** The owner ends the split, and a member leaves it. */
 export function ExitButton({ split, userId }: { split: SplitView; userId: string }) {

@@ -2,8 +2,8 @@ import type { PlanOffer } from '@dueday/api'
 import { router } from 'expo-router'
 import { useTranslation } from 'react-i18next'
 import { PaymentsOfflineHint } from '@/entities/own-subscription'
-import { OnlineButton } from '@/entities/split'
 import { Button } from '@/shared/ui/button'
+import { OnlineButton } from '@/shared/ui/online-button'
 
 export function OfferAction({ offer: { id, subscriptionId } }: { offer: PlanOffer }) {
   const { t } = useTranslation('payer')

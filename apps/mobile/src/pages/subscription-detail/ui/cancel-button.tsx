@@ -2,10 +2,10 @@ import type { Subscription } from '@dueday/api'
 import { useState } from 'react'
 import { useTranslation } from 'react-i18next'
 import { accessEnd, cancelOwnSubscription } from '@/entities/own-subscription'
-import { OnlineButton } from '@/entities/split'
 import { now } from '@/shared/clock'
 import { showToast } from '@/shared/lib/toasts'
 import { ConfirmSheet } from '@/shared/ui/confirm-sheet'
+import { OnlineButton } from '@/shared/ui/online-button'
 
 export function CancelButton({ subscription }: { subscription: Subscription }) {
   const { t } = useTranslation('payer')

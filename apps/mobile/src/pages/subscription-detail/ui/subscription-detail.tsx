@@ -9,11 +9,11 @@ import {
   PlanHeader,
   StandingBadge,
 } from '@/entities/own-subscription'
-import { OnlineButton } from '@/entities/split'
 import { now } from '@/shared/clock'
 import { dates } from '@/shared/lib/dates'
 import { Card } from '@/shared/ui/card'
 import { Notice } from '@/shared/ui/notice'
+import { OnlineButton } from '@/shared/ui/online-button'
 import { Text } from '@/shared/ui/text'
 import { PastDueCards } from '@/widgets/past-due'
 import { CancelButton } from './cancel-button'
