@@ -2,6 +2,7 @@ import { pino } from 'pino'
 import { systemClock } from './clock'
 import { features } from './features'
 import { createLocalBillingGateway } from './gateways/billing'
+import { databaseFileStore } from './gateways/files'
 import { consoleMailer } from './gateways/mailer'
 import { createLocalPushGateway } from './gateways/push'
 import type { Database } from './repository/database/database'
@@ -19,6 +20,7 @@ export function createContext(database: Database, given: Partial<Context> = {}):
     mailer: consoleMailer,
     push: createLocalPushGateway(PUSHES_KEPT),
     billing: createLocalBillingGateway(database, clock),
+    files: databaseFileStore,
     publicUrl: 'http://localhost',
     rateLimited: true,
     hooks: features.flatMap(({ hooks }) => hooks ?? []),

@@ -1,6 +1,7 @@
 import type { Logger } from 'pino'
 import type { Clock } from '../clock'
 import type { BillingGateway } from '../gateways/billing'
+import type { FileStore } from '../gateways/files'
 import type { Mailer } from '../gateways/mailer'
 import type { PushGateway } from '../gateways/push'
 import type { Database } from '../repository/database/database'
@@ -13,6 +14,7 @@ export interface Context extends Database {
   mailer: Mailer
   push: PushGateway
   billing: BillingGateway
+  files: FileStore
   /** With no trailing slash. */
   publicUrl: string
   rateLimited: boolean

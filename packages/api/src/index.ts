@@ -1,5 +1,6 @@
 export * from './client'
 export * from './schemas/accounts'
+export * from './schemas/attachments'
 export * from './schemas/billing'
 export * from './schemas/budgets'
 export * from './schemas/common'

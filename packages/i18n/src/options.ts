@@ -1,6 +1,7 @@
 import type { InitOptions } from 'i18next'
 import { account } from './en/account'
 import { alerts } from './en/alerts'
+import { attachments } from './en/attachments'
 import { billing } from './en/billing'
 import { billingAlerts } from './en/billing-alerts'
 import { bills } from './en/bills'
@@ -19,6 +20,7 @@ import { validation } from './en/validation'
 export const en = {
   account,
   alerts: { ...alerts, ...billingAlerts, ...budgetAlerts, ...splitAlerts },
+  attachments,
   billing,
   bills,
   common,

@@ -5,6 +5,7 @@ import * as alerts from './003-alerts'
 import * as splits from './004-splits'
 import * as billing from './005-billing'
 import * as budgets from './006-budgets'
+import * as attachments from './007-attachments'
 
 // A released migration is never edited: add the next one.
 export const migrations: Record<string, Migration> = {
@@ -14,4 +15,5 @@ export const migrations: Record<string, Migration> = {
   '004-splits': splits,
   '005-billing': billing,
   '006-budgets': budgets,
+  '007-attachments': attachments,
 }

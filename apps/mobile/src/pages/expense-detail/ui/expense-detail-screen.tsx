@@ -12,6 +12,7 @@ import { useToday } from '@/shared/clock'
 import { BelowFold } from '@/shared/ui/below-fold'
 import { Button } from '@/shared/ui/button'
 import { StackScreen } from '@/shared/ui/stack-screen'
+import { Attachments } from '@/widgets/attachments'
 import { SplitStatus } from '@/widgets/split-status'
 import { ExpenseFacts } from './expense-facts'
 import { ExpenseHeader } from './expense-header'
@@ -58,6 +59,7 @@ function ExpenseDetail({ expense }: { expense: Expense }) {
       <BelowFold>
         <SplitStatus expenseId={id} />
         <PaymentHistory expense={expense} today={today} onChoose={setChosenDate} />
+        <Attachments expenseId={id} />
         <ExpenseFacts fields={fields} />
         <View className="gap-2">
           <StatusActions id={id} name={name} status={fields.status} />

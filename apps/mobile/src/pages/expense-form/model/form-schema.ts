@@ -4,6 +4,7 @@ import { DEFAULT_LEAD_DAYS, type ExpenseFields } from '@dueday/domain'
 import { toAsciiDigits } from '@dueday/money'
 import type { Control } from 'react-hook-form'
 import { z } from 'zod'
+import type { PickedFile } from '@/features/attach-file'
 import { money, readAmount } from '@/shared/lib/money'
 
 /** Pausing and cancelling are done on the detail screen. */
@@ -14,6 +15,7 @@ type Typed = Record<'amount' | 'customDays' | 'trialEndDate' | 'note', string>
 export interface FormValues extends Omit<FormFields, keyof Typed | 'amountMinor'>, Typed {
   /** Whether the date earlier this month was paid. Null until the user says. */
   earlierPaid: boolean | null
+  files: PickedFile[]
 }
 
 export type FormControl = Control<FormValues, unknown, FormFields>
@@ -32,6 +34,7 @@ export function valuesOf({
     trialEndDate: trialEndDate ?? '',
     note: note ?? '',
     earlierPaid: null,
+    files: [],
   }
 }
 
@@ -49,6 +52,7 @@ export function blankValues(today: CalendarDate, currency: string): FormValues {
     autoPay: false,
     note: '',
     earlierPaid: null,
+    files: [],
   }
 }
 

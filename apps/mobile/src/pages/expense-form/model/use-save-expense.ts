@@ -1,9 +1,13 @@
 import type { Expense } from '@dueday/domain'
+import { t } from 'i18next'
 import { useMemo, useState } from 'react'
 import type { UseFormReturn } from 'react-hook-form'
 import { createExpense, editExpense, markDueDates, useExpense } from '@/entities/expense'
+import { uploadAttachments } from '@/features/attach-file'
 import { useReminderPermission } from '@/features/local-reminders'
 import { useToday } from '@/shared/clock'
+import { errorMessage } from '@/shared/lib/error-message'
+import { LocalError } from '@/shared/store'
 import type { FormFields, FormValues } from './form-schema'
 import { planSave } from './save-plan'
 
@@ -38,6 +42,18 @@ export function useSaveExpense(
     setSaved({ id, fields })
     await markDueDates(id, marks)
     if (!original && permission.status === 'undetermined') void permission.request()
+    await uploadFiles(id)
+  }
+
+  async function uploadFiles(id: Expense['id']) {
+    const files = form.getValues('files')
+    if (files.length === 0) return
+    try {
+      await uploadAttachments(id, files, (left) => form.setValue('files', left))
+    } catch (error) {
+      const reason = errorMessage(error)
+      throw new LocalError('upload', t('attachments:savedWithoutFiles', { reason }))
+    }
   }
 
   return { original, save }

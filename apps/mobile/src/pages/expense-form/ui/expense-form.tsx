@@ -73,7 +73,7 @@ export function ExpenseForm({ opened }: { opened?: Saved }) {
         <ScheduleFields control={control} today={today} />
         <SchedulePreview control={control} original={original} today={today} />
         <BelowFold>
-          <OptionalFields control={control} today={today} />
+          <OptionalFields control={control} expenseId={original?.expense.id} today={today} />
         </BelowFold>
       </View>
       {opened && (

@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next'
 import { View } from 'react-native'
 import { useCategoryOptions } from '@/entities/category'
 import { leadText } from '@/entities/entry'
+import { AttachmentField } from '@/features/attach-file'
 import { fieldProps } from '@/shared/lib/forms'
 import { DateField } from '@/shared/ui/date-field'
 import { FormTextField } from '@/shared/ui/form-text-field'
@@ -14,10 +15,10 @@ import type { FormControl } from '../model/form-schema'
 
 const LEAD_DAYS = Array.from({ length: 31 }, (_, days) => days)
 
-type Props = { control: FormControl; today: CalendarDate }
+type Props = { control: FormControl; expenseId?: string; today: CalendarDate }
 
 /** The fields whose defaults are right for most bills. */
-export const OptionalFields = memo(function OptionalFields({ control, today }: Props) {
+export const OptionalFields = memo(function OptionalFields({ control, expenseId, today }: Props) {
   const { t } = useTranslation('bills')
   const categories = useCategoryOptions()
 
@@ -85,6 +86,13 @@ export const OptionalFields = memo(function OptionalFields({ control, today }: P
         )}
       />
       <FormTextField multiline control={control} name="note" testID="note" label={t('form.note')} />
+      <Controller
+        control={control}
+        name="files"
+        render={({ field }) => (
+          <AttachmentField expenseId={expenseId} value={field.value} onChange={field.onChange} />
+        )}
+      />
     </>
   )
 })

@@ -1,0 +1,5 @@
+export { deleteAttachment, uploadAttachments, useAttachments } from './api/attachments'
+export type { PickedFile } from './model/picked-file'
+export { AttachmentField } from './ui/attachment-field'
+export { FileRow } from './ui/file-row'
+export { PickButtons } from './ui/pick-buttons'

@@ -1,0 +1,62 @@
+import type { Page } from '@playwright/test'
+import { addBill, fillNewBill, listRows } from '../support/bills'
+import { expect, expectAccessible, openApp, test } from '../support/fixtures'
+
+const pdf = (name: string, buffer = Buffer.from('%PDF-1.4\n%%EOF\n')) => ({
+  name,
+  mimeType: 'application/pdf',
+  buffer,
+})
+
+async function attach(page: Page, file: ReturnType<typeof pdf>, button = 'attach-file') {
+  const chooser = page.waitForEvent('filechooser')
+  await page.getByTestId(button).click()
+  await (await chooser).setFiles(file)
+}
+
+test('a failed upload keeps the expense, and saving again sends the file', async ({
+  page,
+  standin,
+}) => {
+  const owner = await standin.signUp()
+  await openApp(page, owner)
+  await fillNewBill(page, { name: 'Rent', amount: '900' })
+  await attach(page, pdf('Счёт "май".pdf'))
+  await expect(page.getByTestId('attachment')).toContainText('Uploads when you save')
+
+  await page.route(/\/attachments\?.*name=/, (route) => route.abort(), { times: 1 })
+  await page.getByTestId('save').click()
+  await expect(page.getByTestId('form-error')).toContainText('The expense is saved')
+  await page.getByTestId('save').click()
+  await listRows(page).click()
+  await page.getByTestId('attachments').getByTestId('attachment').click()
+  await expect(page.getByTitle('Счёт "май".pdf')).toHaveAttribute('src', /^blob:/)
+  expect((await owner.call('GET', '/expenses')).items).toHaveLength(1)
+})
+
+test('bad files are explained, and a photo is stored as a JPEG', async ({ page, standin }) => {
+  const owner = await standin.signUp()
+  const { id } = await addBill(owner)
+  await openApp(page, owner, `/expense/${id}`)
+
+  await attach(page, pdf('empty.pdf', Buffer.alloc(0)))
+  await expect(page.getByText('This file is empty.')).toBeVisible()
+  await attach(page, pdf('big.pdf', Buffer.alloc(11 * 1024 * 1024)))
+  await expect(page.getByText('This file is larger than 10 MB.')).toBeVisible()
+  await attach(page, pdf('text.pdf', Buffer.from('Only text')))
+  await expect(page.getByTestId('upload-error')).toContainText('isn’t a JPEG, PNG or PDF')
+
+  const shot = { name: 'shot.png', mimeType: 'image/png', buffer: await page.screenshot() }
+  await attach(page, shot, 'attach-photo')
+  await expect(page.getByTestId('attachment')).toHaveText([/Photo\.jpg.*KB/])
+  const { items } = await owner.call('GET', `/attachments?expenseId=${id}`)
+  expect(items).toMatchObject([{ kind: 'photo', mime: 'image/jpeg' }])
+  await expectAccessible(page)
+
+  await page.getByTestId('attachment').click()
+  await expect(page.getByAltText('Photo.jpg')).toHaveAttribute('src', /^blob:/)
+  await page.getByTestId('attachment-viewer').getByTestId('back').click()
+  await page.getByTestId('remove-attachment').click()
+  await page.getByTestId('confirm').click()
+  await expect(page.getByTestId('attachment')).toHaveCount(0)
+})
