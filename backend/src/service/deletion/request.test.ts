@@ -70,7 +70,14 @@ it('leaves no trace of an owner, member, payer and provider but the settlements'
   const withdrawn = await shareBill(friend, flatmate, { email })
   await friend.post(`${withdrawn.url}/withdraw`, { email })
   const leaver = await server.signUpVerified(email, { displayName: 'Leaver Before' })
-  await leaver.post('/expenses', monthlyBill({ name: 'Leaver bill', note: 'Leaver note' }))
+  const bill = await leaver.post(
+    '/expenses',
+    monthlyBill({ name: 'Leaver bill', note: 'Leaver note' }),
+  )
+  await leaver.put('/budgets/2027-01', { totalLimitMinor: 1000 })
+  const receipt = new FormData()
+  receipt.set('file', new Blob(['%PDF-1.4 Leaver receipt']), 'leaver.pdf')
+  await leaver.post(`/attachments?expenseId=${bill.id}`, receipt)
 
   const [own, joined] = [await shareBill(leaver, friend), await shareBill(friend, leaver, flatmate)]
   await friend.post(`${own.url}/accept`)
@@ -98,6 +105,7 @@ it('leaves no trace of an owner, member, payer and provider but the settlements'
   expect(await traces()).not.toBeNull()
 
   await leaver.post('/account/delete')
+  expect(await server.context.db.selectFrom('storedFiles').select('key').execute()).toEqual([])
   await studio.moveTo(day(40))
 
   expect(await traces()).toBeNull()
