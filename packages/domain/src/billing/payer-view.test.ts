@@ -62,3 +62,10 @@ it('compares each month’s revenue with the month before', () => {
   expect(months[0].month).toBe('2026-03')
   expect(months.slice(-3).map(({ growthPercent }) => growthPercent)).toEqual([null, 33.3, -75])
 })
+
+it.each([
+  ['active', true],
+  ['past_due', false],
+])('promises an automatic payment while %s: %s', (state, automatic) => {
+  expect(subscriptionCommitment({ ...yoga, state }, 'UTC').next.automatic).toBe(automatic)
+})
