@@ -79,7 +79,7 @@ export function subscriptionCommitment(
 }
 
 export function subscriptionSubject(
-  { id, planName, businessName, amountMinor, currency, state }: PayerSubscription,
+  { id, planName, businessName, amountMinor, currency }: PayerSubscription,
   message: string,
   params?: AlertSubject['params'],
 ): AlertSubject {
