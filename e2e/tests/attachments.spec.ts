@@ -60,3 +60,32 @@ test('bad files are explained, and a photo is stored as a JPEG', async ({ page, 
   await page.getByTestId('confirm').click()
   await expect(page.getByTestId('attachment')).toHaveCount(0)
 })
+
+/** Adds Exif that says "turn a quarter" and "northern latitude", as a phone's camera would. */
+function withCameraExif(jpeg: Buffer) {
+  const header = 'ffe1 0040 457869660000 4d4d002a00000008'
+  const turned = '0002 0112 0003 00000001 00060000 8825 0004 00000001 00000026 00000000'
+  const located = '0001 0001 0002 00000002 4e000000 00000000'
+  const exif = Buffer.from([header, turned, located].join('').replaceAll(' ', ''), 'hex')
+  return Buffer.concat([jpeg.subarray(0, 2), exif, jpeg.subarray(2)])
+}
+
+test('a photo is stored upright and without its location', async ({ page, standin }) => {
+  const owner = await standin.signUp()
+  const { id } = await addBill(owner)
+  await openApp(page, owner, `/expense/${id}`)
+  const clip = { x: 0, y: 0, width: 200, height: 100 }
+  const buffer = withCameraExif(await page.screenshot({ type: 'jpeg', clip }))
+  await attach(page, { name: 'bill.jpg', mimeType: 'image/jpeg', buffer })
+  await expect(page.getByTestId('attachment')).toHaveText([/bill\.jpg.*KB/])
+
+  await page.getByTestId('attachment').click()
+  const picture = page.getByAltText('bill.jpg')
+  await expect(picture).toHaveJSProperty('naturalWidth', 100)
+  await expect(picture).toHaveJSProperty('naturalHeight', 200)
+  const stored = await picture.evaluate(async ({ src }: HTMLImageElement) =>
+    (await fetch(src)).text(),
+  )
+  expect(stored).toContain('JFIF')
+  expect(stored).not.toContain('Exif')
+})
