@@ -4,6 +4,7 @@ packages:
   - backend
   - bench
   - e2e
+  - faults
 
 # Metro and React Native's build tools expect a flat node_modules.
 nodeLinker: hoisted

@@ -1,50 +1,24 @@
-import { mkdirSync } from 'node:fs'
-import { join } from 'node:path'
 import { createContext } from './create-context'
 import { allJobs, allRoutes } from './features'
 import { createSmtpMailer } from './gateways/mailer'
 import { startJobs } from './jobs/runner'
-import type { Database } from './repository/database/database'
-import { migrate } from './repository/database/migrate'
-import { openPostgres } from './repository/database/postgres'
-import { openSqlite } from './repository/database/sqlite'
+import { openDatabase } from './open-database'
+import type { Context } from './service/context'
 import { refuseSetting, type Settings } from './settings'
 import { createApi } from './transport/server'
 import { serveWebApp } from './transport/web-app'
 
-function connect({ databaseUrl, dataDirectory }: Settings): Database {
-  if (databaseUrl) {
-    return openPostgres(databaseUrl, ({ message }) => console.warn(`PostgreSQL: ${message}`))
-  }
-  mkdirSync(dataDirectory, { recursive: true, mode: 0o700 })
-  return openSqlite(join(dataDirectory, 'dueday.sqlite'))
+export interface ServeOptions {
+  /** `api` answers requests, `worker` runs the jobs, and `all` does both. */
+  role?: 'all' | 'api' | 'worker'
+  /** Replaces parts of the context, such as a gateway, before anything uses it. */
+  adapt?: (context: Context) => Partial<Context>
 }
 
-async function openDatabase(settings: Settings): Promise<Database> {
-  console.log(
-    `Migrating the database in ${settings.databaseUrl ? 'PostgreSQL' : settings.dataDirectory}…`,
-  )
-  try {
-    const database = connect(settings)
-    await migrate(database.db)
-    return database
-  } catch (error) {
-    return refuseSetting(settings.databaseUrl ? 'DATABASE_URL' : 'DUEDAY_DATA', error)
-  }
-}
-
-/** Runs the API, the jobs and the web app until a signal, then finishes the work in hand. */
-export async function serve(settings: Settings): Promise<void> {
-  const { host, port, smtpUrl, mailFrom } = settings
-  const database = await openDatabase(settings)
-  const context = createContext(
-    database,
-    smtpUrl ? { mailer: createSmtpMailer(smtpUrl, mailFrom) } : {},
-  )
-  const api = createApi(context, allRoutes, settings.trustProxy)
+async function listen(context: Context, { host, port, trustProxy, publicUrl }: Settings) {
+  const api = createApi(context, allRoutes, trustProxy)
   await serveWebApp(api)
   await api.ready()
-
   const address = await api
     .listen({ host, port })
     .catch((error: NodeJS.ErrnoException) =>
@@ -53,15 +27,30 @@ export async function serve(settings: Settings): Promise<void> {
         error,
       ),
     )
-  context.publicUrl = settings.publicUrl ?? address
-  const stopJobs = startJobs(context, allJobs)
+  context.publicUrl = publicUrl ?? address
+  return { address, close: () => api.close() }
+}
+
+/** Runs until a signal, then finishes the work in hand. */
+export async function serve(settings: Settings, { role = 'all', adapt }: ServeOptions = {}) {
+  const { smtpUrl, mailFrom, publicUrl } = settings
+  const database = await openDatabase(settings)
+  const given = {
+    ...(smtpUrl && { mailer: createSmtpMailer(smtpUrl, mailFrom) }),
+    ...(publicUrl && { publicUrl }),
+  }
+  // Made again, so that the local gateways follow an adapted clock.
+  const context = createContext(database, { ...given, ...adapt?.(createContext(database, given)) })
+
+  const api = role === 'worker' ? undefined : await listen(context, settings)
+  const stopJobs = role === 'api' ? undefined : startJobs(context, allJobs)
 
   let stopping: Promise<void> | undefined
   const stop = () => {
-    stopping ??= Promise.all([api.close(), stopJobs()]).then(() => database.db.destroy())
+    stopping ??= Promise.all([api?.close(), stopJobs?.()]).then(() => database.db.destroy())
   }
   process.on('SIGINT', stop).on('SIGTERM', stop)
 
   if (!smtpUrl) console.log('SMTP_URL is not set, so mail and sign-in codes are printed here.')
-  console.log(`Dueday is running at ${address}`)
+  console.log(api ? `Dueday is running at ${api.address}` : 'Dueday worker is running')
 }

@@ -4,7 +4,7 @@ import { createInterface } from 'node:readline'
 import { fileURLToPath } from 'node:url'
 import { expect, test } from '@playwright/test'
 
-const START = [fileURLToPath(new URL('../../scripts/start.mjs', import.meta.url)), 'server']
+const START = [fileURLToPath(new URL('../../scripts/start.mjs', import.meta.url))]
 
 async function start(DUEDAY_DATA: string) {
   const env = { ...process.env, DUEDAY_DATA, PORT: '0', HOST: '', DATABASE_URL: '', SMTP_URL: '' }
