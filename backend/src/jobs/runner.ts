@@ -1,6 +1,7 @@
 import { setMaxListeners } from 'node:events'
 import { setTimeout as sleep } from 'node:timers/promises'
 import type { Context } from '../service/context'
+import { logFailure } from '../service/health'
 import { runIfDue, type Job } from './job'
 
 const IDLE_MS = 500
@@ -21,7 +22,7 @@ export function startJobs(context: Context, jobs: Job[]): () => Promise<void> {
       try {
         if ((await runIfDue(context, job)) === 0) await rest(IDLE_MS)
       } catch (err) {
-        context.log.error({ err }, `The ${job.name} job failed and will try again`)
+        logFailure(context, err, `The ${job.name} job failed and will try again`)
         await rest(AFTER_FAILURE_MS)
       }
     }

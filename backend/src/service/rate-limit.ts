@@ -28,6 +28,11 @@ function allowances(limit: RateLimit, { account, client }: Caller) {
   ]
 }
 
+function tooManyTries(retryAfterMs: number): Refusal {
+  const message = `Too many tries. Wait ${Math.ceil(retryAfterMs / MINUTE_MS)} min`
+  return Object.assign(new Refusal('rate_limited', 'rate_limited', message), { retryAfterMs })
+}
+
 /**
  * Counts in the database, so that a limit holds across processes. A refused use is rolled back and
  * takes nothing from the account's allowance. Call it outside other transactions.
@@ -38,9 +43,7 @@ export async function spendUses(context: Context, limit: RateLimit, caller: Call
   await context.transaction(async (db) => {
     for (const { key, most } of allowances(limit, caller)) {
       const { used, expiresAt } = await countUses(db, key, uses, now, limit.windowMs)
-      if (used <= most) continue
-      const minutes = Math.ceil((expiresAt - now) / MINUTE_MS)
-      throw new Refusal('rate_limited', 'rate_limited', `Too many tries. Wait ${minutes} min`)
+      if (used > most) throw tooManyTries(expiresAt - now)
     }
   })
 }

@@ -10,6 +10,9 @@ export type RefusalKind =
 
 /** A request that the rules turn down. Its message is shown to the user. */
 export class Refusal extends Error {
+  /** Where it is known when another try can succeed. */
+  retryAfterMs?: number
+
   constructor(
     readonly kind: RefusalKind,
     readonly code: string,

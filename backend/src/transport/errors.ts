@@ -1,6 +1,10 @@
 import type { FastifyError, FastifyReply, FastifyRequest } from 'fastify'
 import { hasZodFastifySchemaValidationErrors } from 'fastify-type-provider-zod'
+import type { Context } from '../service/context'
+import { databaseRefusal } from '../service/health'
 import { invalidInput, notFound, Refusal, type RefusalKind } from '../service/refusal'
+
+const RETRY_AFTER_MS = 5000
 
 const STATUS: Record<RefusalKind, number> = {
   unauthenticated: 401,
@@ -28,12 +32,22 @@ function asRefusal(error: FastifyError): Refusal | undefined {
   return undefined
 }
 
-export function answerError(error: FastifyError, request: FastifyRequest, reply: FastifyReply) {
-  const refusal = asRefusal(error)
-  if (refusal) return reply.code(STATUS[refusal.kind]).send(refusal.toJSON())
-  if (error.statusCode && error.statusCode < 500) {
-    return reply.code(error.statusCode).send({ code: 'bad_request', message: error.message })
+/** Sets a refusal's status and headers, for an answer in any format. */
+export function refuse(reply: FastifyReply, { kind, retryAfterMs }: Refusal): FastifyReply {
+  const waitMs = retryAfterMs ?? (kind === 'unavailable' ? RETRY_AFTER_MS : undefined)
+  if (waitMs !== undefined) reply.header('retry-after', Math.ceil(waitMs / 1000))
+  return reply.code(STATUS[kind])
+}
+
+export function answerErrors(context: Context) {
+  return (error: FastifyError, request: FastifyRequest, reply: FastifyReply): void => {
+    const { statusCode = 500, message } = error
+    // A client that hangs up gives a 400 with the same code as a lost database connection.
+    const refusal =
+      asRefusal(error) ?? (statusCode < 500 ? undefined : databaseRefusal(context, error))
+    if (refusal) return void refuse(reply, refusal).send(refusal.toJSON())
+    if (statusCode < 500) return void reply.code(statusCode).send({ code: 'bad_request', message })
+    request.log.error({ err: error }, `${request.method} ${request.routeOptions.url} failed`)
+    void reply.code(500).send({ code: 'internal', message: 'The server failed. Try again' })
   }
-  request.log.error({ err: error }, `${request.method} ${request.routeOptions.url} failed`)
-  return reply.code(500).send({ code: 'internal', message: 'The server failed. Try again' })
 }

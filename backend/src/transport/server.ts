@@ -5,9 +5,11 @@ import type { Context } from '../service/context'
 import { notFound } from '../service/refusal'
 import type { Api, Routes } from './api'
 import { requireSessions } from './authentication'
-import { answerError } from './errors'
+import { answerErrors } from './errors'
 
 const MAX_JSON_BYTES = 1024 * 1024
+// Fastify would wait for ever for a body. This lets a 10 MB file through at 300 kbit/s.
+const RECEIVE_WITHIN_MS = 300_000
 
 function acceptEmptyJsonBodies(api: Api): void {
   const parse = api.getDefaultJsonParser('error', 'error')
@@ -21,13 +23,15 @@ function acceptEmptyJsonBodies(api: Api): void {
 /** The API is not yet started, so that a caller can add to it. */
 export function createApi(context: Context, routes: Routes[], trustProxy?: string[]): Api {
   const loggerInstance: FastifyBaseLogger = context.log
+  const answerError = answerErrors(context)
   const api = Fastify({
     loggerInstance,
     // Addresses hold checkout and invitation tokens.
     logController: new LogController({ disableRequestLogging: true }),
     bodyLimit: MAX_JSON_BYTES,
+    requestTimeout: RECEIVE_WITHIN_MS,
     trustProxy,
-    frameworkErrors: (error, request, reply) => void answerError(error, request, reply),
+    frameworkErrors: answerError,
   }).withTypeProvider<ZodTypeProvider>()
 
   api.setValidatorCompiler(validatorCompiler)

@@ -1,10 +1,11 @@
-import { z } from 'zod'
+import { healthSchema } from '@dueday/api'
+import { checkHealth } from '../../service/health'
 import type { Routes } from '../api'
 
-export const healthRoutes: Routes = (api) => {
+export const healthRoutes: Routes = (api, context) => {
   api.get(
     '/health',
-    { config: { public: true }, schema: { response: { 200: z.object({ ok: z.boolean() }) } } },
-    async () => ({ ok: true }),
+    { config: { public: true }, schema: { response: { 200: healthSchema } } },
+    () => checkHealth(context),
   )
 }

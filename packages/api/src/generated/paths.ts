@@ -24,6 +24,7 @@ export interface paths {
                     content: {
                         "application/json": {
                             ok: boolean;
+                            failing: ("database" | "storage" | "mail" | "push" | "gateway")[];
                         };
                     };
                 };

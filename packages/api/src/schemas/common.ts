@@ -28,6 +28,12 @@ export function wholeNumberSchema(min: number, max: number) {
   return z.int({ error }).min(min).max(max)
 }
 
+/** The length is checked first, so that a huge list is refused without being read. */
+export function listSchema<Item extends z.ZodType>(item: Item, max: number, tooLong?: string) {
+  const { $schema: _draft, ...items } = z.toJSONSchema(item, { io: 'input' })
+  return z.array(z.unknown()).max(max, tooLong).pipe(z.array(item)).meta({ items })
+}
+
 export const idSchema = z.guid().toLowerCase()
 export const idParamsSchema = z.object({ id: idSchema })
 
@@ -97,3 +103,13 @@ export const errorSchema = z
   })
   .meta({ id: 'Error' })
 export type ErrorBody = z.output<typeof errorSchema>
+
+const dependencySchema = z.enum(['database', 'storage', 'mail', 'push', 'gateway'])
+export type Dependency = z.output<typeof dependencySchema>
+
+export const healthSchema = z.object({
+  ok: z.boolean(),
+  /** What failed when this process last used it. */
+  failing: z.array(dependencySchema),
+})
+export type Health = z.output<typeof healthSchema>
