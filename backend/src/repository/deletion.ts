@@ -36,6 +36,15 @@ export function findAlertsAbout(db: Db, refIds: readonly string[]) {
     .execute()
 }
 
+export function findAlertsIn(db: Db, userIds: readonly string[], refIds: readonly string[]) {
+  return db
+    .selectFrom('notifications')
+    .select(['id', 'userId', 'refId', 'params'])
+    .where(isOneOf(db, 'userId', userIds))
+    .where(isOneOf(db, 'refId', refIds))
+    .execute()
+}
+
 export async function deleteAlerts(db: Db, ids: readonly string[]): Promise<void> {
   await db
     .deleteFrom('notifications')

@@ -31,11 +31,22 @@ export function formatInstant(
   return format.format(instant)
 }
 
+const MAX_REMEMBERED = 2000
+// A list shows the same few dates over and over, and on a phone each call of Intl leaves JavaScript.
+const texts = new Map<string, string>()
+
 /** A date or a month reads the same in every zone. */
 export function formatDate(
   date: CalendarDate | CalendarMonth,
   locale: string,
   style: DateStyle = 'medium',
 ): string {
-  return formatInstant(Date.parse(date), 'UTC', locale, style)
+  const key = `${date} ${locale} ${style}`
+  let text = texts.get(key)
+  if (text === undefined) {
+    if (texts.size >= MAX_REMEMBERED) texts.clear()
+    text = formatInstant(Date.parse(date), 'UTC', locale, style)
+    texts.set(key, text)
+  }
+  return text
 }

@@ -32,6 +32,11 @@ function layOut(amountMinor: number, currency: string, format: Intl.NumberFormat
   return text.slice(0, end - decimals) + digits.slice(-decimals) + text.slice(end)
 }
 
+/** Amounts are shown in Latin digits, and some Arabic locales use other marks with those. */
+export function usesDecimalComma(locale: string): boolean {
+  return formatAmountInput(1, 'USD', locale).includes(',')
+}
+
 /** With the currency's sign: `$5,000.00`. */
 export function formatMoney(amountMinor: number, currency: string, locale: string): string {
   return layOut(amountMinor, currency, numberFormat(locale, currency, 'money'))

@@ -1,5 +1,6 @@
 import { decimalsOf, isCurrency, MAX_AMOUNT_MINOR } from './currencies'
 import { toAsciiDigits } from './digits'
+import { usesDecimalComma } from './format'
 
 export { toAsciiDigits }
 
@@ -26,12 +27,6 @@ function read(number: string, decimalMark: '.' | ',') {
   if (rest.length > 0 || /\D/.test(fraction)) return undefined
   if (whole.includes(' ') && !GROUPED.test(whole)) return undefined
   return { whole: whole.replaceAll(' ', ''), fraction }
-}
-
-// Amounts are shown in Latin digits, and some Arabic locales use other marks with those.
-function usesDecimalComma(locale: string): boolean {
-  const options = { numberingSystem: 'latn', minimumFractionDigits: 1 }
-  return new Intl.NumberFormat(locale, options).format(1).includes(',')
 }
 
 function labelProblem(label: string, currency: string): AmountProblem | undefined {

@@ -18,11 +18,21 @@ export interface AlertWindow {
 
 type Start = Omit<AlertWindow, 'until'>
 
+export function alertDay(date: CalendarDate, daysBefore: number, { remindFrom }: Start) {
+  return laterDate(addDays(date, -daysBefore), remindFrom)
+}
+
 /** Plans an alert some days before `date`: none if it could no longer come by that date. */
-function before(alert: Alert, date: CalendarDate, days: number, { today, remindFrom }: Start) {
-  if (date < today || date < remindFrom) return []
-  const day = laterDate(addDays(date, -days), remindFrom)
-  return [{ ...alert, params: { ...alert.params, date }, day }]
+function planned(
+  { topic, refId, message, params }: AlertSubject,
+  { type, key }: Pick<Alert, 'type' | 'key'>,
+  date: CalendarDate,
+  daysBefore: number,
+  start: Start,
+): PlannedAlert[] {
+  if (date < start.today || date < start.remindFrom) return []
+  const day = alertDay(date, daysBefore, start)
+  return [{ type, key, topic, refId, message, params: { ...params, date }, day }]
 }
 
 /** The one `due_soon` of a due date, or none if it is too late. */
@@ -33,7 +43,7 @@ export function dueAlert(
   start: Start,
 ): PlannedAlert[] {
   const key = `due_soon:${subject.refId}:${dueDate}`
-  return before({ ...subject, type: 'due_soon', key }, dueDate, leadDays, start)
+  return planned(subject, { type: 'due_soon', key }, dueDate, leadDays, start)
 }
 
 export function trialAlerts(
@@ -43,6 +53,6 @@ export function trialAlerts(
 ): PlannedAlert[] {
   return TRIAL_ALERT_DAYS_BEFORE.flatMap((days) => {
     const key = `trial_ending:${subject.refId}:${trialEndDate}:${days}`
-    return before({ ...subject, type: 'trial_ending', key }, trialEndDate, days, start)
+    return planned(subject, { type: 'trial_ending', key }, trialEndDate, days, start)
   })
 }

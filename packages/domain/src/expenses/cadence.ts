@@ -15,7 +15,7 @@ const MONTHS_IN: Partial<Record<Cycle, number>> = { monthly: 1, quarterly: 3, ye
 const daysIn = ({ cycle, customDays }: Cadence) => (cycle === 'weekly' ? 7 : (customDays ?? 1))
 
 export function countsInMonths({ cycle }: Cadence): boolean {
-  return cycle in MONTHS_IN
+  return MONTHS_IN[cycle] !== undefined
 }
 
 /** Always counted from the anchor: stepping from the date before would lose the 31st for good. */

@@ -1,17 +1,20 @@
-import { laterDate, type CalendarDate } from '@dueday/dates'
-import { dueAlert, trialAlerts, type AlertWindow, type PlannedAlert } from '../alerts'
+import { addDays, LAST_DATE, laterDate, type CalendarDate } from '@dueday/dates'
+import { alertDay, dueAlert, trialAlerts, type AlertWindow, type PlannedAlert } from '../alerts'
+import { sooner } from '../date-order'
 import { dueDatesFrom } from './due-dates'
 import { currentFields, type Expense } from './expense'
-import { valueOn } from './terms'
+import { latestValue, valueOn } from './terms'
 
 /** An expense's `due_soon` alerts for the open dates still to come, in order of their days. Lazy. */
 export function* expenseDueAlerts(
   expense: Expense,
   window: Omit<AlertWindow, 'until'>,
+  through = LAST_DATE,
 ): Generator<PlannedAlert> {
   const { id: refId, name, reminderLeadDays, terms } = expense
   const from = laterDate(window.today, window.remindFrom)
-  for (const { date, state, amountMinor, currency } of dueDatesFrom(expense, from, window.today)) {
+  const dates = dueDatesFrom(expense, from, window.today, through)
+  for (const { date, state, amountMinor, currency } of dates) {
     if (state !== 'due') continue
     const message = valueOn(terms.autoPay, date) ? 'billPaysItself' : 'billDue'
     const params = { name, amountMinor, currency }
@@ -23,6 +26,7 @@ export function expenseTrialAlerts(
   expense: Expense,
   window: Omit<AlertWindow, 'until'>,
 ): PlannedAlert[] {
+  if (latestValue(expense.terms.trialEndDate) === null) return []
   const { name, status, trialEndDate, amountMinor, currency } = currentFields(expense, window.today)
   if (status !== 'trial' || !trialEndDate) return []
   const params = { name, amountMinor, currency }
@@ -32,11 +36,10 @@ export function expenseTrialAlerts(
 
 /** Every alert of an expense whose day is in the window. */
 export function expenseAlerts(expense: Expense, window: AlertWindow): PlannedAlert[] {
+  if (window.remindFrom > window.until) return []
   const alerts = expenseTrialAlerts(expense, window).filter(({ day }) => day <= window.until)
-  for (const alert of expenseDueAlerts(expense, window)) {
-    if (alert.day > window.until) break
-    alerts.push(alert)
-  }
+  const through = addDays(window.until, expense.reminderLeadDays)
+  for (const alert of expenseDueAlerts(expense, window, through)) alerts.push(alert)
   return alerts
 }
 
@@ -45,10 +48,13 @@ export function nextAlertDay(
   expense: Expense,
   window: Omit<AlertWindow, 'until'>,
   day: CalendarDate,
-) {
+): CalendarDate | undefined {
+  const { today, remindFrom } = window
   const trialDay = expenseTrialAlerts(expense, window).find((alert) => alert.day > day)?.day
-  for (const alert of expenseDueAlerts(expense, window)) {
-    if (alert.day > day) return trialDay && trialDay < alert.day ? trialDay : alert.day
+  // Dates up to the lead time after `day` were alerted by then, unless their alerts were put off.
+  const from = remindFrom > day ? remindFrom : addDays(day, expense.reminderLeadDays + 1)
+  for (const { date, state } of dueDatesFrom(expense, laterDate(from, today), today)) {
+    if (state === 'due') return sooner(alertDay(date, expense.reminderLeadDays, window), trialDay)
   }
   return trialDay
 }

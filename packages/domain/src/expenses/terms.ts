@@ -1,4 +1,5 @@
 import type { CalendarDate } from '@dueday/dates'
+import { countEarly } from '../date-order'
 
 /** When an edit was made: epoch milliseconds by the server's clock, and the user's date then. */
 export interface Stamp {
@@ -22,13 +23,22 @@ function found<Value>(term: Term<Value> | undefined): Value {
 }
 
 export function latestValue<Value>(terms: Terms<Value>): Value {
-  return found(terms.at(-1))
+  return found(terms[terms.length - 1])
+}
+
+/** How many terms have begun by `date`. Most questions are about the present, so that comes first. */
+function begunBy(terms: readonly { from: CalendarDate }[], date: CalendarDate): number {
+  const last = terms[terms.length - 1]
+  return last && last.from <= date ? terms.length : countEarly(terms, ({ from }) => from <= date)
 }
 
 export function valueOn<Value>(terms: Terms<Value>, date: CalendarDate): Value {
-  let index = terms.length - 1
-  while (index > 0 && (terms[index]?.from ?? date) > date) index -= 1
-  return found(terms[index])
+  return found(terms[Math.max(begunBy(terms, date) - 1, 0)])
+}
+
+/** The first day after `date` on which another term begins. */
+export function changeAfter(terms: Terms<unknown>, date: CalendarDate): CalendarDate | undefined {
+  return terms[begunBy(terms, date)]?.from
 }
 
 /**

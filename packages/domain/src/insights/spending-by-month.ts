@@ -20,11 +20,14 @@ export function spendingByMonth(
   currency: string,
   today: CalendarDate,
 ): MonthAmount[] {
-  return Array.from({ length: CHART_MONTHS }, (_, index) => {
-    const month = shiftMonth(monthOf(today), index + 1 - CHART_MONTHS)
-    const amountMinor = entriesIn(data, monthRange(month), today)
-      .filter((entry) => entry.currency === currency)
-      .reduce((sum, { ownMinor }) => sum + ownMinor, 0)
-    return { month, amountMinor }
-  })
+  const months = Array.from({ length: CHART_MONTHS }, (_, index) =>
+    shiftMonth(monthOf(today), index + 1 - CHART_MONTHS),
+  )
+  const range = { from: `${months[0]}-01`, through: monthRange(monthOf(today)).through }
+  const sums = new Map<CalendarMonth, number>()
+  for (const entry of entriesIn(data, range, today)) {
+    const month = monthOf(entry.date)
+    if (entry.currency === currency) sums.set(month, (sums.get(month) ?? 0) + entry.ownMinor)
+  }
+  return months.map((month) => ({ month, amountMinor: sums.get(month) ?? 0 }))
 }

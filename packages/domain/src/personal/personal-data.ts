@@ -9,7 +9,7 @@ import {
 import type { Commitment, Entry } from '../entries'
 import {
   currentFields,
-  dueDatesIn,
+  dueDatesFrom,
   expenseAlerts,
   nextDue,
   valueOn,
@@ -75,15 +75,19 @@ function expenseCommitment(
 /** Every due date in the range that counts as spending: paid or not, but not skipped. */
 export function entriesIn(data: PersonalData, range: DateRange, today: CalendarDate): Entry[] {
   const splits = splitsByExpense(data)
-  return [
-    ...data.expenses.flatMap((expense) =>
-      dueDatesIn(expense, range, today).map((due) =>
-        expenseEntry(expense, due, splits.get(expense.id)),
-      ),
-    ),
-    ...data.splits.flatMap((split) => splitEntries(split, data.userId, range, today)),
-    ...data.subscriptions.flatMap((s) => subscriptionEntries(s, data.timeZone, range)),
-  ].filter(({ state }) => state !== 'skipped')
+  const own: Entry[] = []
+  for (const expense of data.expenses) {
+    const split = splits.get(expense.id)
+    for (const due of dueDatesFrom(expense, range.from, today, range.through)) {
+      own.push(expenseEntry(expense, due, split))
+    }
+  }
+  return own
+    .concat(
+      data.splits.flatMap((split) => splitEntries(split, data.userId, range, today)),
+      data.subscriptions.flatMap((s) => subscriptionEntries(s, data.timeZone, range)),
+    )
+    .filter(({ state }) => state !== 'skipped')
 }
 
 export function commitmentsOf(data: PersonalData, today: CalendarDate): Commitment[] {

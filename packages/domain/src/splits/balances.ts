@@ -1,6 +1,7 @@
-import { FIRST_DATE, laterDate, type CalendarDate } from '@dueday/dates'
+import { addDays, FIRST_DATE, LAST_DATE, type CalendarDate } from '@dueday/dates'
 import { totalsByCurrency, type Money } from '@dueday/money'
-import { debtsOf, netAmounts, type Line } from './lines'
+import { datesOf, datesWithin } from '../date-order'
+import { debtsOf, isEven, netAmounts, type Line } from './lines'
 import { periodsFrom } from './periods'
 import { isFormer, personKey, seatsOf, type Person, type SplitFacts } from './split'
 
@@ -12,8 +13,10 @@ export function* countedPeriods(split: SplitFacts, today: CalendarDate) {
   if (split.status === 'deleted') return
   const former = new Set(split.seats.filter(isFormer).map(({ id }) => id))
   yield* periodsFrom(split, FIRST_DATE, today, today)
-  const ahead = [...new Set([...Object.keys(split.transfers), ...Object.keys(split.kept)])]
-  for (const date of ahead.filter((day) => day > today).sort()) {
+  const ahead = [split.transfers, split.kept].flatMap((dated) =>
+    datesWithin(dated, addDays(today, 1), LAST_DATE),
+  )
+  for (const date of [...new Set(ahead)].sort()) {
     for (const period of periodsFrom(split, date, today, date)) {
       const lines = period.lines.filter(({ seat, paidAt }) => paidAt !== null || former.has(seat))
       yield { ...period, lines }
@@ -37,7 +40,7 @@ export function balancesOf(split: SplitFacts, today: CalendarDate): Map<string, 
   for (const { lines, currency, date } of countedPeriods(split, today)) {
     const run = runs.get(lines)
     if (run) run.count += 1
-    else runs.set(lines, { count: 1, currency, date })
+    else if (!lines.every(isEven)) runs.set(lines, { count: 1, currency, date })
   }
 
   const people = new Map(split.seats.map((person) => [personKey(person), person]))
@@ -47,13 +50,12 @@ export function balancesOf(split: SplitFacts, today: CalendarDate): Map<string, 
     for (const line of lines) {
       const key = keys.get(line.seat)
       const person = key ? people.get(key) : undefined
-      const debts = debtsOf(line, currency)
       // Someone who deleted their data has no key left, and nobody to settle with.
-      if (!key || !person || debts.length === 0) continue
+      if (!key || !person || isEven(line)) continue
       const balance = balances.get(key) ?? { person, amounts: [], lateSince: null }
-      balance.amounts.push(
-        ...debts.map((one) => ({ ...one, amountMinor: one.amountMinor * count })),
-      )
+      for (const debt of debtsOf(line, currency)) {
+        balance.amounts.push({ amountMinor: debt.amountMinor * count, currency: debt.currency })
+      }
       if (line.owedMinor > 0 && date < today) balance.lateSince ??= date
       balances.set(key, balance)
     }
@@ -87,10 +89,10 @@ export function concernsUser(split: SplitFacts, userId: string, today: CalendarD
 export function lastPaidDates(split: SplitFacts): Map<string, CalendarDate> {
   const keys = new Map(split.seats.map((person) => [person.id, personKey(person)]))
   const dates = new Map<string, CalendarDate>()
-  for (const [date, transfers] of Object.entries(split.transfers)) {
-    for (const { seat, kind } of transfers) {
+  for (const date of datesOf(split.transfers)) {
+    for (const { seat, kind } of split.transfers[date] ?? []) {
       const key = keys.get(seat)
-      if (key && kind === 'paid') dates.set(key, laterDate(date, dates.get(key) ?? date))
+      if (key && kind === 'paid') dates.set(key, date)
     }
   }
   return dates

@@ -1,6 +1,6 @@
 import { addDays, type CalendarDate } from '@dueday/dates'
 import type { Money } from '@dueday/money'
-import { currentFields, dueDatesFrom, type DueDate, type Expense } from '../expenses'
+import { currentFields, dueDatesFrom, type Expense } from '../expenses'
 
 /** As much of an expense as its split's members may see. */
 export type Bill = Pick<
@@ -16,10 +16,9 @@ export function billOf(expense: Expense): Bill {
   return { name, category, reminderLeadDays, addedOn, terms, marks, corrections }
 }
 
-function asExpense(bill: Bill): Expense {
-  const stamps = { name: 0, category: 0, reminderLeadDays: 0, note: 0 }
-  return { ...bill, id: '', note: null, stamps }
-}
+const NO_STAMPS = { name: 0, category: 0, reminderLeadDays: 0, note: 0 }
+
+const asExpense = (bill: Bill): Expense => ({ id: '', note: null, stamps: NO_STAMPS, ...bill })
 
 export function billFields(bill: Bill, today: CalendarDate) {
   return currentFields(asExpense(bill), today)
@@ -30,8 +29,13 @@ export function billPrice(bill: Bill): Money {
   return { amountMinor, currency }
 }
 
-export function billDatesFrom(bill: Bill, from: CalendarDate, today: CalendarDate) {
-  return dueDatesFrom(asExpense(bill), from, today)
+export function billDatesFrom(
+  bill: Bill,
+  from: CalendarDate,
+  today: CalendarDate,
+  through?: CalendarDate,
+) {
+  return dueDatesFrom(asExpense(bill), from, today, through)
 }
 
 export function comingDate(bill: Bill, today: CalendarDate): CalendarDate | null {
@@ -43,10 +47,7 @@ export function comingDate(bill: Bill, today: CalendarDate): CalendarDate | null
 export function runningDate(bill: Bill, today: CalendarDate): CalendarDate | null {
   const { cycle, customDays } = billFields(bill, today)
   const days = { weekly: 7, monthly: 31, quarterly: 92, yearly: 366, custom: customDays }[cycle]
-  let last: DueDate | undefined
-  for (const due of billDatesFrom(bill, addDays(today, -(days ?? LONGEST_CYCLE_DAYS)), today)) {
-    if (due.date > today) break
-    last = due
-  }
+  const from = addDays(today, -(days ?? LONGEST_CYCLE_DAYS))
+  const last = [...billDatesFrom(bill, from, today, today)].at(-1)
   return last && last.date < today && last.state !== 'skipped' ? last.date : null
 }

@@ -1,5 +1,5 @@
 import { totalsByCurrency, type Money } from '@dueday/money'
-import { divide, sumOf } from './shares'
+import { otherShares } from './shares'
 import {
   isFormer,
   isSeated,
@@ -32,27 +32,31 @@ export function excusedSeats(seats: Person[]): Set<number> {
   return new Set(seats.filter((seat) => !isSeated(seat) && !isFormer(seat)).map(({ id }) => id))
 }
 
-function lineOf(seat: number, share: number, currency: string, own: Transfer[], excused: boolean) {
-  const payments = own.filter(({ kind }) => kind === 'paid')
-  const foreign = payments.filter((payment) => payment.currency !== currency)
-  const total = (transfers: Transfer[]) =>
-    sumOf(transfers.filter((one) => one.currency === currency).map((one) => one.amountMinor))
-  const paidMinor = total(payments)
-  const shareMinor = excused ? Math.min(share, paidMinor) : share
-  // A waiver only ever cancels a debt. If the share shrinks, it does not turn into a credit.
-  const waivedMinor = Math.min(
-    total(own.filter(({ kind }) => kind === 'waived')),
-    Math.max(0, shareMinor - paidMinor),
-  )
-  return {
-    seat,
-    shareMinor,
-    paidMinor,
-    waivedMinor,
-    owedMinor: shareMinor - paidMinor - waivedMinor,
-    paidAt: payments[0]?.at ?? null,
-    strays: foreign.length > 0 ? netAmounts(foreign) : [],
+const blankLine = (seat: number): Line => ({
+  seat,
+  shareMinor: 0,
+  paidMinor: 0,
+  waivedMinor: 0,
+  owedMinor: 0,
+  paidAt: null,
+  strays: [],
+})
+
+/** Each seat's transfers, summed. Its share is still to be set against them. */
+function transferred(transfers: Transfer[], currency: string): Map<number, Line> {
+  const lines = new Map<number, Line>()
+  for (const transfer of transfers) {
+    const line = lines.get(transfer.seat) ?? blankLine(transfer.seat)
+    lines.set(transfer.seat, line)
+    if (transfer.kind === 'waived') {
+      if (transfer.currency === currency) line.waivedMinor += transfer.amountMinor
+      continue
+    }
+    line.paidAt ??= transfer.at
+    if (transfer.currency === currency) line.paidMinor += transfer.amountMinor
+    else line.strays = netAmounts([...line.strays, transfer])
   }
+  return lines
 }
 
 /** The lines of one amount, the owner's first. An excused seat's unpaid share is the owner's. */
@@ -62,24 +66,28 @@ export function linesOf(
   transfers: Transfer[],
   excused: Set<number>,
 ): Line[] {
-  const shares = divide(arrangement, price)
-  const ownOf = (seat: number) => transfers.filter((transfer) => transfer.seat === seat)
-  const others = arrangement.parts
-    .map(({ seat }) =>
-      lineOf(seat, shares.get(seat) ?? 0, price.currency, ownOf(seat), excused.has(seat)),
-    )
-    .filter(({ seat, paidAt }) => !excused.has(seat) || paidAt !== null)
-  const owner: Line = {
-    seat: OWNER_SEAT,
-    shareMinor: price.amountMinor - sumOf(others.map(({ shareMinor }) => shareMinor)),
-    paidMinor: 0,
-    waivedMinor: 0,
-    owedMinor: 0,
-    paidAt: ownOf(OWNER_SEAT)[0]?.at ?? null,
-    strays: [],
-  }
-  return [owner, ...others]
+  const shares = otherShares(arrangement, price)
+  const moved = transferred(transfers, price.currency)
+  const owner = blankLine(OWNER_SEAT)
+  owner.shareMinor = price.amountMinor
+  owner.paidAt = transfers.find(({ seat }) => seat === OWNER_SEAT)?.at ?? null
+
+  const lines = [owner]
+  arrangement.parts.forEach(({ seat }, index) => {
+    const line = moved.get(seat) ?? blankLine(seat)
+    if (excused.has(seat) && line.paidAt === null) return
+    const share = shares[index] ?? 0
+    line.shareMinor = excused.has(seat) ? Math.min(share, line.paidMinor) : share
+    // A waiver only ever cancels a debt. If the share shrinks, it does not turn into a credit.
+    line.waivedMinor = Math.min(line.waivedMinor, Math.max(0, line.shareMinor - line.paidMinor))
+    line.owedMinor = line.shareMinor - line.paidMinor - line.waivedMinor
+    owner.shareMinor -= line.shareMinor
+    lines.push(line)
+  })
+  return lines
 }
+
+export const isEven = ({ owedMinor, strays }: Line) => owedMinor === 0 && strays.length === 0
 
 /** What a line adds to its seat's balance. */
 export function debtsOf({ owedMinor, strays }: Line, currency: string): Money[] {

@@ -2,6 +2,7 @@
 // changing one, by its owner, a member or an edit of its bill, can forget somebody.
 import type { CalendarDate } from '@dueday/dates'
 import type { Alert, AlertSubject, AlertType } from '../alerts'
+import { datesOf } from '../date-order'
 import { balancesOf, type Balance } from './balances'
 import { billFields, billPrice, comingDate } from './bill'
 import { periodOn } from './periods'
@@ -54,12 +55,26 @@ function snapshot(split: SplitFacts, today: CalendarDate) {
 type Snapshot = ReturnType<typeof snapshot>
 type Told = Omit<SplitNews, 'occasion'>
 
-/** The dates that were corrected, skipped or brought back, with each one's shares then and now. */
+/** Skipping a long backlog in one step is no reason for a mail about each of its dates. */
+const MOST_DATES_TOLD = 3
+
+/** The last dates that were corrected, skipped or brought back, with their shares then and now. */
 function alteredDates(before: SplitFacts, after: SplitFacts, today: CalendarDate) {
-  const said = ({ bill }: SplitFacts, date: CalendarDate) =>
-    `${bill.marks[date]?.state === 'skipped'} ${bill.corrections[date]?.price.amountMinor}`
-  return [...new Set([after.bill.marks, after.bill.corrections].flatMap(Object.keys))]
-    .filter((date) => said(before, date) !== said(after, date))
+  const isSkipped = ({ bill }: SplitFacts, date: CalendarDate) =>
+    bill.marks[date]?.state === 'skipped'
+  const amountOn = ({ bill }: SplitFacts, date: CalendarDate) =>
+    bill.corrections[date]?.price.amountMinor
+  const altered = [
+    ...datesOf(after.bill.marks).filter(
+      (date) => isSkipped(before, date) !== isSkipped(after, date),
+    ),
+    ...datesOf(after.bill.corrections).filter(
+      (date) => amountOn(before, date) !== amountOn(after, date),
+    ),
+  ]
+  return [...new Set(altered)]
+    .sort()
+    .slice(-MOST_DATES_TOLD)
     .map((date) => ({
       date,
       earlier: periodOn(before, date, today),
@@ -67,11 +82,8 @@ function alteredDates(before: SplitFacts, after: SplitFacts, today: CalendarDate
     }))
 }
 
-/** Skipping a long backlog in one step is no reason for a mail about each of its dates. */
-const MOST_DATES_TOLD = 3
-
 function dateNews(seat: Person, dates: ReturnType<typeof alteredDates>): Told[] {
-  return dates.slice(-MOST_DATES_TOLD).flatMap(({ date, earlier, now }): Told[] => {
+  return dates.flatMap(({ date, earlier, now }): Told[] => {
     const [was = 0, shareMinor = 0] = [earlier, now].map(
       (period) => period?.lines.find((line) => line.seat === seat.id)?.shareMinor,
     )

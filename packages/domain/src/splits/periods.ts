@@ -1,5 +1,6 @@
 import { LAST_DATE, laterDate, type CalendarDate, type DateRange } from '@dueday/dates'
 import type { Money } from '@dueday/money'
+import { datesOf, datesWithin, sooner } from '../date-order'
 import { valueOn, type DueDate } from '../expenses'
 import { billDatesFrom, comingDate } from './bill'
 import { excusedSeats, linesOf, type Line } from './lines'
@@ -18,18 +19,16 @@ const firstSharedDate = (split: SplitFacts) => split.arrangements[0]?.from ?? LA
 
 export function lastSharedDate({ arrangements, kept }: SplitFacts): CalendarDate {
   const last = arrangements.at(-1)
-  return last && !last.arrangement ? Object.keys(kept).reduce(laterDate, last.from) : LAST_DATE
+  return last && !last.arrangement ? laterDate(last.from, datesOf(kept).at(-1) ?? '') : LAST_DATE
 }
 
 /** The bill's dates, and those that were paid for and then paused or moved away. */
-function* datesFrom(split: SplitFacts, from: CalendarDate, today: CalendarDate) {
-  const paidFor = Object.keys(split.transfers)
-    .filter((date) => date >= from)
-    .sort()
+function* datesIn(split: SplitFacts, { from, through }: DateRange, today: CalendarDate) {
+  const paidFor = datesWithin(split.transfers, from, through)
   const dropped = (date: CalendarDate) =>
     ({ ...valueOn(split.bill.terms.price, date), date, state: 'skipped' }) as const
   let next = 0
-  for (const due of billDatesFrom(split.bill, from, today)) {
+  for (const due of billDatesFrom(split.bill, from, today, through)) {
     for (let date = paidFor[next]; date && date <= due.date; date = paidFor[(next += 1)]) {
       if (date < due.date) yield dropped(date)
     }
@@ -46,12 +45,14 @@ export function* periodsFrom(
   through = LAST_DATE,
 ): Generator<Period> {
   const excused = excusedSeats(split.seats)
-  const last = lastSharedDate(split)
+  const range = {
+    from: laterDate(from, firstSharedDate(split)),
+    through: sooner(through, lastSharedDate(split)),
+  }
   let usual: (Money & { arrangement: Arrangement; lines: Line[] }) | undefined
 
-  for (const due of datesFrom(split, laterDate(from, firstSharedDate(split)), today)) {
+  for (const due of datesIn(split, range, today)) {
     const { date, currency, state } = due
-    if (date > last || date > through) return
     const arrangement = arrangementOn(split, date)
     const transfers = split.transfers[date]
     if (!arrangement || (state === 'skipped' && !transfers)) continue

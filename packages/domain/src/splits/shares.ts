@@ -6,13 +6,14 @@ export const WHOLE_PERCENT = 10_000
 
 export const sumOf = (values: number[]) => values.reduce((sum, value) => sum + value, 0)
 
-function otherShares({ method, parts, price: agreed }: Arrangement, price: Money): number[] {
+/** The share of each of the arrangement's parts, in their order, rounded down. */
+export function otherShares({ method, parts, price: agreed }: Arrangement, price: Money): number[] {
   const weights = parts.map(({ weight }) => weight)
   const outOf = (whole: number) =>
     weights.map((weight) => scaleAmount(price.amountMinor, weight, whole, 'down'))
 
   if (method === 'equal') {
-    return weights.map(() => scaleAmount(price.amountMinor, 1, parts.length + 1, 'down'))
+    return weights.fill(scaleAmount(price.amountMinor, 1, parts.length + 1, 'down'))
   }
   if (method === 'percent') return outOf(WHOLE_PERCENT)
   // An amount means nothing in another currency, but its proportion does.

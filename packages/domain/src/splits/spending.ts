@@ -1,6 +1,7 @@
 import { FIRST_DATE, laterDate, type CalendarDate, type DateRange } from '@dueday/dates'
 import type { Money } from '@dueday/money'
 import { dueAlert, type AlertWindow, type PlannedAlert } from '../alerts'
+import { datesOf } from '../date-order'
 import type { Commitment, Entry } from '../entries'
 import { billFields, billPrice } from './bill'
 import { excusedSeats, linesOf } from './lines'
@@ -78,7 +79,7 @@ function* openShares(split: SplitFacts, userId: string, from: CalendarDate, toda
   if (!hasJoined || split.status === 'deleted') return
   const { kept, transfers, bill } = split
   const lastSpecial = [kept, transfers, bill.corrections, bill.marks]
-    .flatMap(Object.keys)
+    .map((dated) => datesOf(dated).at(-1) ?? today)
     .reduce(laterDate, today)
   for (const period of periodsFrom(split, from, today)) {
     const owedMinor = lineIn(period)?.owedMinor ?? 0

@@ -1,5 +1,6 @@
 import type { CalendarDate } from '@dueday/dates'
 import type { Money } from '@dueday/money'
+import { countEarly } from '../date-order'
 import type { Bill } from './bill'
 
 export const SPLIT_METHODS = ['equal', 'percent', 'fixed'] as const
@@ -115,7 +116,6 @@ export function currentArrangement({ arrangements }: SplitFacts): Arrangement | 
 
 export function arrangementOn(split: SplitFacts, date: CalendarDate): Arrangement | null {
   const { arrangements, kept } = split
-  let index = arrangements.length - 1
-  while (index >= 0 && (arrangements[index]?.from ?? date) > date) index -= 1
-  return kept[date] ?? arrangements[index]?.arrangement ?? null
+  const begun = countEarly(arrangements, ({ from }) => from <= date)
+  return kept[date] ?? arrangements[begun - 1]?.arrangement ?? null
 }
