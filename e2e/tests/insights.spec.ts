@@ -2,7 +2,9 @@ import type { Page } from '@playwright/test'
 import { addBill } from '../support/bills'
 import { expect, expectAccessible, openApp, test, type Standin } from '../support/fixtures'
 
-async function openWithBills(page: Page, standin: Standin) {
+const slices = (page: Page) => page.getByTestId('pie-chart').locator('path')
+
+async function openWithBills(page: Page, standin: Standin, route = '/insights') {
   const owner = await standin.signUp()
   await addBill(owner, { category: 'housing', startDate: '2026-05-31' })
   await addBill(owner, {
@@ -20,7 +22,7 @@ async function openWithBills(page: Page, standin: Standin) {
     startDate: '2026-08-02',
   })
   await addBill(owner, { name: 'Storage', amountMinor: 1299, currency: 'EUR' })
-  await openApp(page, owner, '/insights')
+  await openApp(page, owner, route)
 }
 
 test('an account without bills is told how to begin', async ({ page, standin }) => {
@@ -39,31 +41,32 @@ for (const colorScheme of ['light', 'dark'] as const) {
     await expect(page.getByTestId('monthly-cost')).toHaveText('$1,505.75')
     await expect(page.getByTestId('category-software')).toContainText('$5.75')
     await expect(page.getByTestId('other-currencies')).toContainText('€12.99')
-    await expect(page.locator('canvas')).toHaveCount(2)
+    await expect(slices(page)).toHaveCount(3)
 
     await page.getByTestId('toggle-amounts').click()
     await expect(page.getByTestId(/^spent-/)).toHaveCount(12)
     await expect(page.getByTestId('spent-2026-12')).toContainText('$2,100.00')
     await expectAccessible(page)
 
-    await page.getByTestId('open-budget').click()
+    await page.getByTestId('insights-screen').getByTestId('set-budget').click()
     await expect(page).toHaveURL(/\/budget$/)
     await page.goBack()
-    await expect(page.locator('canvas')).toHaveCount(2)
+    await expect(slices(page)).toHaveCount(3)
   })
 }
 
-test.describe('when the drawing engine cannot be fetched', () => {
-  // CanvasKit leaves a rejection of its own unhandled when its file does not arrive.
-  test.use({ serviceWorkers: 'block', crashWatch: ({ page: _page }, provide) => provide() })
+test('draws both charts offline, and a tap on a bar tells its month', async ({ page, standin }) => {
+  await openWithBills(page, standin, '/')
+  await expect(page.getByText('Rent').first()).toBeVisible()
+  await page.context().setOffline(true)
+  await page.getByTestId('tab-insights').click()
 
-  test('the figures still show', async ({ page, standin }) => {
-    const uncaught: string[] = []
-    page.on('pageerror', (error) => uncaught.push(String(error.stack)))
-    await page.route('**/canvaskit.wasm', (route) => route.abort())
-    await openWithBills(page, standin)
-    await expect(page.getByTestId('chart-failed')).toHaveCount(2)
-    await expect(page.getByTestId('category-housing')).toContainText('$1,200.00')
-    expect(uncaught.filter((stack) => !stack.includes('LoadSkiaWeb'))).toEqual([])
-  })
+  await expect(slices(page)).toHaveCount(3)
+  await expect(page.getByTestId('month-readout')).toContainText('$900.00 less than in December')
+  const chart = page.getByTestId('bar-chart')
+  const { width } = (await chart.boundingBox())!
+  await chart.tap({ position: { x: (width * 6.5) / 12, y: 80 } })
+  await expect(page.getByTestId('month-readout')).toHaveText(
+    ['August 2026', '$1,269.00', '$69.00 more than in July'].join(''),
+  )
 })

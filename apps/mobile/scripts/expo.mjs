@@ -3,7 +3,7 @@ import { createRequire } from 'node:module'
 import { fileURLToPath } from 'node:url'
 
 export const appDirectory = fileURLToPath(new URL('..', import.meta.url))
-export const { resolve } = createRequire(import.meta.url)
+const { resolve } = createRequire(import.meta.url)
 
 /** Runs Expo's command line with no account and no network. It throws if the command fails. */
 export function expo(...args) {

@@ -2,7 +2,7 @@ import { createHash } from 'node:crypto'
 import { readdirSync, readFileSync, writeFileSync } from 'node:fs'
 import { join, sep } from 'node:path'
 
-/** Adds `service-worker.js` to a web build. The charts' 8 MB engine is not kept for offline use. */
+/** Adds `service-worker.js` to a web build. */
 export function writeServiceWorker(dist) {
   const files = readdirSync(dist, { recursive: true })
     .map((path) => path.replaceAll(sep, '/'))

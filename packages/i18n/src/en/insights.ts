@@ -1,15 +1,16 @@
 export const insights = {
   title: 'Insights',
   perMonth: 'Your bills cost, on average per month',
-  budget: { title: 'Budget', hint: 'Set monthly limits and follow them' },
   months: {
     title: 'Last 12 months',
-    hint: 'Your share of what fell due, paid or not',
+    hint: 'Your share of what fell due, paid or not. Tap a bar for its amount.',
     summary: 'Bar chart of 12 months. The highest is {{month}}, at {{amount}}.',
-    earlier: 'Earlier months',
-    current: 'This month, {{amount}}',
-    show: 'Show the amounts',
-    hide: 'Hide the amounts',
+    more: '{{amount}} more than in {{month}}',
+    less: '{{amount}} less than in {{month}}',
+    same: 'The same as in {{month}}',
+    first: 'The first of these 12 months',
+    show: 'List the months',
+    hide: 'Hide the list',
   },
   categories: {
     title: 'By category',
@@ -30,5 +31,4 @@ export const insights = {
       'Add a bill in {{currency}} to see where your money goes, or change your default currency in Settings.',
     action: 'Add a bill',
   },
-  chartFailed: 'The chart could not be loaded. Reload the page when you are online.',
 }

@@ -5,54 +5,53 @@ import { arc, pie } from 'd3-shape'
 import { categoryColorToken } from '@/entities/category'
 
 /** A filled SVG path. */
-export type Shape = { path: string; color: ColorToken }
+export type Shape = { path: string; color: ColorToken; opacity?: number }
 
 /** The shapes are placed from `origin`, which is the top left corner unless given. */
 export type Drawing = { width: number; height: number; origin?: number; shapes: Shape[] }
 
-const BAR_RADIUS = 4
+const CORNER_RADIUS = 5
 const MIN_BAR_HEIGHT = 2
-// Keeps the middle of the axis a whole number of minor units.
+const UNCHOSEN_OPACITY = 0.4
+// Keeps the top of the axis a whole number of minor units.
 const MIN_AXIS_TOP = 100
 
 function bar(x: number, width: number, floor: number, height: number): string {
-  const r = Math.min(BAR_RADIUS, height, width / 2)
+  const r = Math.min(CORNER_RADIUS, height, width / 2)
   const side = height - r
   return `M${x},${floor}v${-side}q0,${-r} ${r},${-r}h${width - 2 * r}q${r},0 ${r},${r}v${side}Z`
 }
 
-/** The amounts at the top, the middle and the foot of the bar chart. */
-export function axisOf(months: MonthAmount[]): [number, number, number] {
+/** The round amount at the top of the bar chart. */
+export function axisTop(months: MonthAmount[]): number {
   const highest = Math.max(MIN_AXIS_TOP, ...months.map(({ amountMinor }) => amountMinor))
   const [, top = highest] = scaleLinear([0, highest], [0, 1]).nice(4).domain()
-  return [top, top / 2, 0]
+  return top
 }
 
-export function barDrawing(months: MonthAmount[], width: number, height: number): Drawing {
-  const axis = axisOf(months)
+export function barDrawing(
+  months: MonthAmount[],
+  chosen: number,
+  { width, height }: Pick<Drawing, 'width' | 'height'>,
+): Drawing {
   const floor = height - 1
-  const x = scaleBand(
-    months.map(({ month }) => month),
-    [0, width],
-  )
+  const x = scaleBand([...months.keys()], [0, width])
     .paddingInner(0.3)
     .paddingOuter(0.15)
-  const heightOf = scaleLinear([0, axis[0]], [0, floor])
-  const lines = axis.map((amount): Shape => ({
-    path: `M0,${floor - heightOf(amount)}h${width}v1H0Z`,
+  const heightOf = scaleLinear([0, axisTop(months)], [0, floor])
+  const lines = [0, floor / 2, floor].map((y): Shape => ({
+    path: `M0,${y}h${width}v1H0Z`,
     color: 'border',
   }))
-  const bars = months.flatMap(({ month, amountMinor }, index): Shape | [] => {
+  const bars = months.flatMap(({ amountMinor }, index): Shape[] => {
     if (amountMinor === 0) return []
-    return {
-      path: bar(
-        x(month) ?? 0,
-        x.bandwidth(),
-        floor,
-        Math.max(MIN_BAR_HEIGHT, heightOf(amountMinor)),
-      ),
-      color: index === months.length - 1 ? 'ink' : 'primary',
-    }
+    const tall = Math.max(MIN_BAR_HEIGHT, heightOf(amountMinor))
+    const path = bar(x(index) ?? 0, x.bandwidth(), floor, tall)
+    // The first hides the lines, which would show through a faint bar.
+    return [
+      { path, color: 'card' },
+      { path, color: 'primary', opacity: index === chosen ? 1 : UNCHOSEN_OPACITY },
+    ]
   })
   return { width, height, shapes: [...lines, ...bars] }
 }
@@ -62,9 +61,9 @@ export function pieDrawing(categories: CategoryCost[], size: number): Drawing {
   const slices = pie<CategoryCost>()
     .value(({ amountMinor }) => amountMinor)
     .padAngle(0.02)
-  const outline = arc().cornerRadius(BAR_RADIUS)
+  const outline = arc().cornerRadius(CORNER_RADIUS)
   const shapes = slices(categories).map((slice) => ({
-    path: outline({ ...slice, innerRadius: radius * 0.62, outerRadius: radius }) ?? '',
+    path: outline({ ...slice, innerRadius: radius * 0.7, outerRadius: radius }) ?? '',
     color: categoryColorToken(slice.data.category),
   }))
   return { width: size, height: size, origin: radius, shapes }

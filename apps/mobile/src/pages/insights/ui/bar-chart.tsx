@@ -1,17 +1,25 @@
 import type { MonthAmount } from '@dueday/domain'
 import { useState } from 'react'
 import { useTranslation } from 'react-i18next'
-import { View } from 'react-native'
+import { View, type GestureResponderEvent } from 'react-native'
 import { dates } from '@/shared/lib/dates'
 import { money } from '@/shared/lib/money'
 import { Text } from '@/shared/ui/text'
-import { axisOf, barDrawing } from '../model/shapes'
+import { axisTop, barDrawing } from '../model/shapes'
 import { ChartCanvas } from './chart-canvas'
+import { MonthLabels } from './month-labels'
 
-const HEIGHT = 160
-const LABEL_WIDTH = 44
+const HEIGHT = 140
 
-export function BarChart({ months, currency }: { months: MonthAmount[]; currency: string }) {
+type Props = {
+  months: MonthAmount[]
+  currency: string
+  chosen: number
+  onChoose: (index: number) => void
+}
+
+/** One wide target, since a bar is narrower than a thumb. A tap chooses the month under it. */
+export function BarChart({ months, currency, chosen, onChoose }: Props) {
   const { t } = useTranslation('insights')
   const [width, setWidth] = useState(0)
   const highest = months.reduce((a, b) => (a.amountMinor > b.amountMinor ? a : b))
@@ -19,8 +27,11 @@ export function BarChart({ months, currency }: { months: MonthAmount[]; currency
     month: dates.format(highest.month, 'monthYear'),
     amount: money.format(highest.amountMinor, currency),
   })
-  const step = width / months.length
-  const labelEvery = Math.ceil(LABEL_WIDTH / Math.max(step, 1))
+
+  function handleTap({ nativeEvent }: GestureResponderEvent) {
+    const index = Math.floor((nativeEvent.locationX / width) * months.length)
+    if (months[index]) onChoose(index)
+  }
 
   return (
     <View
@@ -28,41 +39,18 @@ export function BarChart({ months, currency }: { months: MonthAmount[]; currency
       accessible
       role="img"
       aria-label={summary}
-      className="flex-row gap-2 pt-2 pb-6"
+      onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}
+      onStartShouldSetResponder={() => true}
+      onResponderRelease={handleTap}
     >
-      <View className="-my-2 items-end justify-between">
-        {axisOf(months).map((amount) => (
-          <Text key={amount} variant="caption" maxFontSizeMultiplier={1.2}>
-            {money.format(amount, currency)}
-          </Text>
-        ))}
-      </View>
-      <View
-        className="flex-1"
-        style={{ height: HEIGHT }}
-        onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}
-      >
-        {width > 0 && <ChartCanvas {...barDrawing(months, width, HEIGHT)} />}
-        {months.map(
-          ({ month }, index) =>
-            width > 0 &&
-            (months.length - 1 - index) % labelEvery === 0 && (
-              <Text
-                key={month}
-                variant="caption"
-                numberOfLines={1}
-                maxFontSizeMultiplier={1.2}
-                className="absolute text-center"
-                style={{
-                  top: HEIGHT + 6,
-                  left: (index + 0.5) * step - LABEL_WIDTH / 2,
-                  width: LABEL_WIDTH,
-                }}
-              >
-                {dates.format(month, 'monthShort')}
-              </Text>
-            ),
-        )}
+      <View pointerEvents="none" className="gap-1">
+        <Text variant="caption" className="text-right">
+          {money.format(axisTop(months), currency)}
+        </Text>
+        <View style={{ height: HEIGHT }}>
+          {width > 0 && <ChartCanvas {...barDrawing(months, chosen, { width, height: HEIGHT })} />}
+        </View>
+        <MonthLabels months={months} chosen={chosen} width={width} />
       </View>
     </View>
   )

@@ -1,36 +1,15 @@
-import { useIsFocused } from 'expo-router'
-import { lazy, Suspense, type ComponentType } from 'react'
-import { useTranslation } from 'react-i18next'
-import { Loading } from '@/shared/ui/spinner'
-import { Text } from '@/shared/ui/text'
+import { useColors } from '@/shared/lib/use-colors'
 import type { Drawing } from '../model/shapes'
 
-function LoadFailure() {
-  const { t } = useTranslation('insights')
+/** A browser draws SVG paths by itself, where Skia would first fetch 8 MB of WebAssembly. */
+export function ChartCanvas({ width, height, origin = 0, shapes }: Drawing) {
+  const colors = useColors()
+  const viewBox = `${-origin} ${-origin} ${width} ${height}`
   return (
-    <Text testID="chart-failed" variant="muted" className="my-auto bg-card text-center">
-      {t('chartFailed')}
-    </Text>
-  )
-}
-
-// Skia reads its engine as it is imported, so the engine's 8 MB must have arrived before that.
-async function loadCanvas() {
-  const { LoadSkiaWeb } = await import('@shopify/react-native-skia/lib/module/web/LoadSkiaWeb')
-  await LoadSkiaWeb({ locateFile: (file) => `${process.env.EXPO_BASE_URL ?? ''}/${file}` })
-  return { default: (await import('./skia-canvas')).SkiaCanvas }
-}
-
-const LazyCanvas = lazy<ComponentType<Drawing>>(() =>
-  loadCanvas().catch(() => ({ default: LoadFailure })),
-)
-
-export function ChartCanvas(drawing: Drawing) {
-  // A hidden screen has no size, and Skia throws when it makes a surface without one.
-  if (!useIsFocused()) return null
-  return (
-    <Suspense fallback={<Loading />}>
-      <LazyCanvas {...drawing} />
-    </Suspense>
+    <svg aria-hidden width={width} height={height} viewBox={viewBox}>
+      {shapes.map(({ path, color, opacity }) => (
+        <path key={path + color} d={path} fill={colors[color]} opacity={opacity} />
+      ))}
+    </svg>
   )
 }

@@ -2,12 +2,10 @@ import { router } from 'expo-router'
 import { useTranslation } from 'react-i18next'
 import { View } from 'react-native'
 import { Button } from '@/shared/ui/button'
-import { Card } from '@/shared/ui/card'
 import { EmptyState } from '@/shared/ui/empty-state'
-import { IconCircle } from '@/shared/ui/icon'
 import { MoneyFigure } from '@/shared/ui/money-figure'
-import { Row } from '@/shared/ui/row'
 import { Text } from '@/shared/ui/text'
+import { BudgetBar } from '@/widgets/budget-bar'
 import { useInsights } from '../model/use-insights'
 import { CategoriesSection } from './categories-section'
 import { ForeignSection } from './foreign-section'
@@ -27,16 +25,7 @@ export function Overview() {
           <MoneyFigure testID="monthly-cost" amountMinor={totalMinor} currency={currency} />
         </View>
       )}
-      <Card rows>
-        <Row
-          testID="open-budget"
-          leading={<IconCircle name="wallet" />}
-          title={t('budget.title')}
-          subtitle={t('budget.hint')}
-          chevron
-          onPress={() => router.push('/budget')}
-        />
-      </Card>
+      <BudgetBar />
       {hasMonths && <MonthsSection months={months} currency={currency} />}
       {hasCosts && <CategoriesSection categories={categories} currency={currency} />}
       {foreign.length > 0 && <ForeignSection costs={foreign} currency={currency} />}

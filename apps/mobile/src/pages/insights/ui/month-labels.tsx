@@ -1,0 +1,35 @@
+import type { MonthAmount } from '@dueday/domain'
+import { View } from 'react-native'
+import { cn } from '@/shared/lib/cn'
+import { dates } from '@/shared/lib/dates'
+import { Text } from '@/shared/ui/text'
+
+const LABEL_WIDTH = 52
+
+type Props = { months: MonthAmount[]; chosen: number; width: number }
+
+/** Names the chosen month and as many others as there is room for. */
+export function MonthLabels({ months, chosen, width }: Props) {
+  const step = width / months.length
+  const every = Math.ceil(LABEL_WIDTH / step)
+  return (
+    <View className="min-h-5">
+      {months.map(
+        ({ month }, index) =>
+          width > 0 &&
+          (chosen - index) % every === 0 && (
+            <Text
+              key={month}
+              variant="caption"
+              numberOfLines={1}
+              maxFontSizeMultiplier={1.2}
+              className={cn('absolute text-center', index === chosen && 'font-semibold text-ink')}
+              style={{ left: (index + 0.5) * step - LABEL_WIDTH / 2, width: LABEL_WIDTH }}
+            >
+              {dates.format(month, 'monthShort')}
+            </Text>
+          ),
+      )}
+    </View>
+  )
+}
