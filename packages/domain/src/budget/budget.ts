@@ -1,5 +1,6 @@
 import { monthRange, type CalendarDate, type CalendarMonth } from '@dueday/dates'
 import { totalsByCurrency, type Money } from '@dueday/money'
+import type { Entry } from '../entries'
 import { CATEGORIES, type Category } from '../expenses'
 import { entriesIn, type PersonalData } from '../personal'
 
@@ -35,10 +36,30 @@ export const BUDGET_SCOPES: readonly BudgetScope[] = ['total', ...CATEGORIES]
 
 /** The month's own budget, or else the latest earlier one. */
 export function budgetFor(budgets: Budget[], month: CalendarMonth): Budget | undefined {
-  return budgets
-    .filter((budget) => budget.month <= month)
-    .sort((a, b) => a.month.localeCompare(b.month))
-    .at(-1)
+  let latest: Budget | undefined
+  for (const budget of budgets) {
+    if (budget.month <= month && (!latest || budget.month > latest.month)) latest = budget
+  }
+  return latest
+}
+
+/** The user's own part of some entries. */
+export function spendingOf(entries: Entry[], currency: string): MonthSpending {
+  const byScope = Object.fromEntries(
+    BUDGET_SCOPES.map((scope) => [scope, { projectedMinor: 0, paidMinor: 0 }]),
+  ) as MonthSpending['byScope']
+  const foreign: Money[] = []
+  const count = (spending: Spending, { ownMinor, state }: Entry) => {
+    spending.projectedMinor += ownMinor
+    if (state === 'paid') spending.paidMinor += ownMinor
+  }
+  for (const entry of entries) {
+    if (entry.currency === currency) {
+      count(byScope.total, entry)
+      count(byScope[entry.category], entry)
+    } else foreign.push({ amountMinor: entry.ownMinor, currency: entry.currency })
+  }
+  return { byScope, uncounted: totalsByCurrency(foreign) }
 }
 
 /** The user's own part of what falls due in a month. */
@@ -48,21 +69,7 @@ export function spendingIn(
   currency: string,
   today: CalendarDate,
 ): MonthSpending {
-  const byScope = Object.fromEntries(
-    BUDGET_SCOPES.map((scope) => [scope, { projectedMinor: 0, paidMinor: 0 }]),
-  ) as MonthSpending['byScope']
-  const foreign: Money[] = []
-  for (const entry of entriesIn(data, monthRange(month), today)) {
-    if (entry.currency !== currency) {
-      foreign.push({ amountMinor: entry.ownMinor, currency: entry.currency })
-      continue
-    }
-    for (const spending of [byScope.total, byScope[entry.category]]) {
-      spending.projectedMinor += entry.ownMinor
-      if (entry.state === 'paid') spending.paidMinor += entry.ownMinor
-    }
-  }
-  return { byScope, uncounted: totalsByCurrency(foreign) }
+  return spendingOf(entriesIn(data, monthRange(month), today), currency)
 }
 
 export function limitOf(budget: Budget, scope: BudgetScope): number | undefined {

@@ -40,6 +40,12 @@ export function monthlyCosts(commitments: Commitment[], currency: string): Month
     categories: categories.sort((a, b) => b.amountMinor - a.amountMinor),
     foreign: costs
       .filter((cost) => cost.currency !== currency)
-      .sort((a, b) => a.currency.localeCompare(b.currency) || b.monthlyMinor - a.monthlyMinor),
+      .sort((a, b) =>
+        a.currency === b.currency
+          ? b.monthlyMinor - a.monthlyMinor
+          : a.currency < b.currency
+            ? -1
+            : 1,
+      ),
   }
 }

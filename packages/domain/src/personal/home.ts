@@ -1,6 +1,6 @@
-import { addDays, monthOf, monthRange, type CalendarDate } from '@dueday/dates'
+import { addDays, daysBetween, monthOf, monthRange, type CalendarDate } from '@dueday/dates'
 import { totalsByCurrency, type Money } from '@dueday/money'
-import type { Commitment } from '../entries'
+import type { Commitment, Entry } from '../entries'
 import { owedToUser } from '../splits'
 import { entriesIn, type PersonalData } from './personal-data'
 
@@ -14,8 +14,12 @@ export interface MonthTotals {
   owedToUser: Money[]
 }
 
-export function monthTotals(data: PersonalData, today: CalendarDate): MonthTotals {
-  const entries = entriesIn(data, monthRange(monthOf(today)), today)
+/** `entries` are this month's, for a caller that has them already. */
+export function monthTotals(
+  data: PersonalData,
+  today: CalendarDate,
+  entries: Entry[] = entriesIn(data, monthRange(monthOf(today)), today),
+): MonthTotals {
   return {
     total: totalsByCurrency(entries),
     paid: totalsByCurrency(entries.filter(({ state }) => state === 'paid')),
@@ -29,5 +33,5 @@ export function trialsEndingSoon(commitments: Commitment[], today: CalendarDate)
   const endOf = ({ trialEndDate }: Commitment) => trialEndDate ?? today
   return commitments
     .filter((commitment) => commitment.status === 'trial' && endOf(commitment) <= horizon)
-    .sort((a, b) => endOf(a).localeCompare(endOf(b)))
+    .sort((a, b) => daysBetween(endOf(b), endOf(a)))
 }
