@@ -1,3 +1,4 @@
+import { LAST_DATE, monthOf } from '@dueday/dates'
 import type { Budget } from '@dueday/domain'
 import type { Db } from './database/database'
 import type { BudgetRow } from './tables/budgets'
@@ -24,6 +25,11 @@ export async function upsertBudget(db: Db, { id, ...budget }: Budget): Promise<B
   return toBudget(row)
 }
 
-export function deleteBudgetsOf(db: Db, ownerId: string) {
-  return db.deleteFrom('budgets').where('ownerId', '=', ownerId).returning('id').execute()
+export function deleteBudgetsOf(db: Db, ownerId: string, throughMonth = monthOf(LAST_DATE)) {
+  return db
+    .deleteFrom('budgets')
+    .where('ownerId', '=', ownerId)
+    .where('month', '<=', throughMonth)
+    .returning('id')
+    .execute()
 }

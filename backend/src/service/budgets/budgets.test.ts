@@ -145,3 +145,18 @@ test('a budget reaches only its owner’s phones, until it is erased', async () 
   })
   expect(await synced(owner)).toEqual({ saved: [], removed: [budget.id] })
 })
+
+test('a removed budget leaves no earlier one in its place, and later ones stay', async () => {
+  const { owner, budget, add, alerts } = await budgeted()
+  const december = await owner.put('/budgets/2026-12', { totalLimitMinor: 100 })
+  await owner.put('/budgets/2027-03', { totalLimitMinor: 300 })
+  const { cursor } = await owner.post('/sync', { cursor: 0, sentAt: 0, edits: [] })
+
+  await owner.delete(JANUARY)
+  await add(9_000_000)
+  expect((await owner.send('GET', JANUARY)).status).toBe(404)
+  expect((await owner.get('/budgets/2027-04')).totalLimitMinor).toBe(300)
+  expect(await alerts()).toEqual([])
+  const { changes } = await owner.post('/sync', { cursor, sentAt: 0, edits: [] })
+  expect(changes.budget.removed.sort()).toEqual([budget.id, december.id].sort())
+})

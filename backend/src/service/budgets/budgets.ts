@@ -45,6 +45,13 @@ export async function budgetFeed({ db }: Context, user: UserRow, ids: string[]):
   return (await findBudgetsOf(db, user.id)).filter(({ id }) => wanted.has(id))
 }
 
-export async function eraseBudgets(work: Work, user: UserRow): Promise<void> {
-  for (const { id } of await deleteBudgetsOf(work.db, user.id)) work.changed(user.id, 'budget', id)
+export async function eraseBudgets(work: Work, user: UserRow, throughMonth?: CalendarMonth) {
+  for (const { id } of await deleteBudgetsOf(work.db, user.id, throughMonth)) {
+    work.changed(user.id, 'budget', id)
+  }
+}
+
+/** Leaves the month with no budget. Earlier ones go too, or the latest would take its place. */
+export function removeBudget(context: Context, userId: string, month: CalendarMonth) {
+  return transactAs(context, userId, (work, user) => eraseBudgets(work, user, month))
 }

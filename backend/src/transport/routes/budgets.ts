@@ -1,6 +1,6 @@
 import { budgetPutSchema, budgetReportSchema, monthParamsSchema } from '@dueday/api'
-import { putBudget, readBudget } from '../../service/budgets/budgets'
-import type { Routes } from '../api'
+import { putBudget, readBudget, removeBudget } from '../../service/budgets/budgets'
+import { noContent, type Routes } from '../api'
 
 const schema = { params: monthParamsSchema, response: { 200: budgetReportSchema } }
 
@@ -13,5 +13,14 @@ export const budgetRoutes: Routes = (api, context) => {
     '/budgets/:month',
     { schema: { ...schema, body: budgetPutSchema } },
     ({ user, params, body }) => putBudget(context, user, params.month, body),
+  )
+
+  api.delete(
+    '/budgets/:month',
+    { schema: { ...schema, response: noContent } },
+    async ({ user, params }, reply) => {
+      await removeBudget(context, user.id, params.month)
+      return reply.code(204).send()
+    },
   )
 }

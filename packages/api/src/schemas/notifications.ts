@@ -1,6 +1,6 @@
 import { ALERT_TOPICS, ALERT_TYPES } from '@dueday/domain'
 import { z } from 'zod'
-import { idSchema, instantSchema, MAX_PAGE_SIZE } from './common'
+import { idSchema, instantSchema, listSchema, MAX_PAGE_SIZE } from './common'
 
 export const notificationSchema = z
   .object({
@@ -19,4 +19,4 @@ export const notificationSchema = z
   .meta({ id: 'Notification' })
 export type Notification = z.output<typeof notificationSchema>
 
-export const notificationIdsSchema = z.object({ ids: z.array(idSchema).max(MAX_PAGE_SIZE) })
+export const notificationIdsSchema = z.object({ ids: listSchema(idSchema, MAX_PAGE_SIZE) })

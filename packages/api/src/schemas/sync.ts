@@ -4,7 +4,7 @@ import { MAX_EDITS_PER_SYNC } from '../limits'
 import { userSchema } from './accounts'
 import { payerSubscriptionSchema } from './billing'
 import { budgetSchema } from './budgets'
-import { amountSchema, dateSchema, errorSchema, idSchema } from './common'
+import { amountSchema, dateSchema, errorSchema, idSchema, listSchema } from './common'
 import { expenseFieldsSchema, expenseRecordSchema } from './expenses'
 import { notificationIdsSchema, notificationSchema } from './notifications'
 import { splitViewSchema } from './splits'
@@ -20,6 +20,9 @@ export const syncedRecordSchemas = {
 }
 export type RecordKind = keyof typeof syncedRecordSchemas
 export type SyncedRecords = { [Kind in RecordKind]: z.output<(typeof syncedRecordSchemas)[Kind]> }
+
+/** Over fifty years of a daily bill, and about as many as one request has room for. */
+const MAX_DATES_PER_MARK = 20_000
 
 const editSchema = z.object({
   /** Makes a repeat harmless. */
@@ -40,12 +43,13 @@ export const queuedEditSchema = z.discriminatedUnion('kind', [
   }),
   expenseEditSchema.extend({
     kind: z.literal('mark'),
-    dates: z.array(
+    dates: listSchema(
       z.object({
         dueDate: dateSchema,
         state: z.enum(PAYMENT_STATES).optional(),
         amountMinor: amountSchema.optional(),
       }),
+      MAX_DATES_PER_MARK,
     ),
   }),
   expenseEditSchema.extend({ kind: z.literal('delete') }),
@@ -58,7 +62,7 @@ export const syncRequestSchema = z.object({
   /** The device's clock as it sends, from which the server corrects each edit's `at`. */
   sentAt: z.int(),
   /** Each is checked by itself, so that a bad one holds up no other. */
-  edits: z.array(z.looseObject({ id: idSchema })).max(MAX_EDITS_PER_SYNC),
+  edits: listSchema(z.looseObject({ id: idSchema }), MAX_EDITS_PER_SYNC),
 })
 export type SyncRequest = z.output<typeof syncRequestSchema>
 

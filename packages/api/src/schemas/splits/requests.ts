@@ -8,7 +8,7 @@ import {
 import { en } from '@dueday/i18n'
 import { formatAmount, MAX_AMOUNT_MINOR, type Money } from '@dueday/money'
 import { z } from 'zod'
-import { currencySchema, emailSchema, idSchema, wholeNumberSchema } from '../common'
+import { currencySchema, emailSchema, idSchema, listSchema, wholeNumberSchema } from '../common'
 
 const messages = en.splits.problems
 
@@ -21,19 +21,12 @@ const memberSchema = z.object({
   shareMinor: wholeNumberSchema(0, MAX_AMOUNT_MINOR).nullish(),
 })
 
-const { $schema: _draft, ...memberJsonSchema } = z.toJSONSchema(memberSchema, { io: 'input' })
-
 const tooMany = messages.tooManyPeople.replace('{{max}}', String(MAX_SPLIT_PEOPLE))
 
 export const splitChangeSchema = z.object({
   expenseId: idSchema.optional(),
   method: z.enum(SPLIT_METHODS),
-  // The length is checked first, so that a huge list is refused without reading it.
-  members: z
-    .array(z.unknown())
-    .max(MAX_SPLIT_PEOPLE, tooMany)
-    .pipe(z.array(memberSchema))
-    .meta({ items: memberJsonSchema }),
+  members: listSchema(memberSchema, MAX_SPLIT_PEOPLE, tooMany),
   includeRunningPeriod: z.boolean().optional(),
   /** The version that the change was made from. If the split has moved on, it is refused. */
   version: z.int().optional(),
