@@ -39,7 +39,9 @@ export function stillNews(alerts: Notification[], data: PersonalData, now: numbe
   const isReminder = ({ type }: Notification) => type === 'due_soon' || type === 'trial_ending'
   if (!unread.some(isReminder)) return unread
   const today = localDate(now, data.timeZone)
-  const standing = plannedAlerts(data, { today, remindFrom: today, until: today })
+  const named = new Set(unread.map(({ refId }) => refId))
+  const expenses = data.expenses.filter(({ id }) => named.has(id))
+  const standing = plannedAlerts({ ...data, expenses }, { today, remindFrom: today, until: today })
   const standingKeys = new Set(standing.map(({ key }) => key))
   return unread.filter(
     (alert) => !isReminder(alert) || alert.keys.some((key) => standingKeys.has(key)),

@@ -25,6 +25,7 @@ function review(expenses, { now = NOW, ...input } = {}) {
     ledger: { shown: {}, pending: [] },
     firstLoad: false,
     allowed: true,
+    pause: async () => {},
     ...input,
   })
 }
@@ -50,37 +51,37 @@ test.each([
   expect(iso(reminderInstant(day, hour, zone))).toBe(expected)
 })
 
-test('an alert whose moment has passed goes at the next reminder hour, unless that is too late', () => {
+test('an alert whose moment has passed goes at the next reminder hour, unless that is too late', async () => {
   const now = NOW + 2 * HOUR_MS
-  expect(times(review([bill(1, { startDate: '2027-01-16' })], { now }), 1)).toEqual([
+  expect(times(await review([bill(1, { startDate: '2027-01-16' })], { now }), 1)).toEqual([
     '2027-01-16T09:00',
   ])
-  expect(times(review([bill(1, { startDate: '2027-01-15' })], { now }), 1)).toEqual([
+  expect(times(await review([bill(1, { startDate: '2027-01-15' })], { now }), 1)).toEqual([
     '2027-02-12T09:00',
   ])
 })
 
-test('a trial rings on each of the three days before its end', () => {
+test('a trial rings on each of the three days before its end', async () => {
   const trial = bill(1, { startDate: '2027-01-15', trialEndDate: '2027-01-18' })
-  const trialAlerts = review([trial]).schedule.filter(
+  const trialAlerts = (await review([trial])).schedule.filter(
     ({ alerts }) => alerts[0]?.type === 'trial_ending',
   )
   expect(trialAlerts.map(({ day }) => day)).toEqual(['2027-01-15', '2027-01-16', '2027-01-17'])
 })
 
-test('a phone whose clock is a day ahead rings at the true hour', () => {
-  expect(times(review([bill(1)], { deviceNow: NOW + DAY_MS + 900 }), 1)).toEqual([
+test('a phone whose clock is a day ahead rings at the true hour', async () => {
+  expect(times(await review([bill(1)], { deviceNow: NOW + DAY_MS + 900 }), 1)).toEqual([
     '2027-01-29T09:00',
   ])
 })
 
-test('what has rung is not shown again by an edit, or by the server’s copy', () => {
-  const { ledger, schedule } = review([bill(1)])
-  const later = review([bill(1, { reminderLeadDays: 1 })], { ledger, now: AFTER_IT })
+test('what has rung is not shown again by an edit, or by the server’s copy', async () => {
+  const { ledger, schedule } = await review([bill(1)])
+  const later = await review([bill(1, { reminderLeadDays: 1 })], { ledger, now: AFTER_IT })
   expect(times(later, 1)).toEqual(['2027-02-27T09:00'])
   expect(later.rungIds).toEqual([schedule[0].id])
 
-  const synced = review([bill(1)], {
+  const synced = await review([bill(1)], {
     ledger: later.ledger,
     now: AFTER_IT + DAY_MS,
     inbox: [JANUARY_ALERT],
@@ -88,47 +89,72 @@ test('what has rung is not shown again by an edit, or by the server’s copy', (
   expect(synced.showNow).toEqual([])
 })
 
-test('a reminder that this phone missed shows once when a sync brings it, unless the bill is paid', () => {
+test('a reminder that this phone missed shows once when a sync brings it, unless the bill is paid', async () => {
   const input = { now: AFTER_IT, inbox: [JANUARY_ALERT] }
-  const first = review([bill(1)], input)
+  const first = await review([bill(1)], input)
   expect(first.showNow).toEqual([JANUARY_ALERT])
   expect(times(first, 1)).toEqual(['2027-02-25T09:00'])
-  expect(review([bill(1)], { ...input, ledger: first.ledger }).showNow).toEqual([])
-  expect(review([withPayments(bill(1), 1)], input).showNow).toEqual([])
+  expect((await review([bill(1)], { ...input, ledger: first.ledger })).showNow).toEqual([])
+  expect((await review([withPayments(bill(1), 1)], input)).showNow).toEqual([])
 })
 
 test.each([{ firstLoad: true }, { ledger: undefined }, { allowed: false }])(
   'the inbox does not ring with %o, then or later',
-  (input) => {
+  async (input) => {
     const inbox = [inboxAlert(1)]
-    const first = review([], { inbox, ...input })
+    const first = await review([], { inbox, ...input })
     expect(first.showNow).toEqual([])
-    expect(review([], { inbox, ledger: first.ledger }).showNow).toEqual([])
+    expect((await review([], { inbox, ledger: first.ledger })).showNow).toEqual([])
   },
 )
 
-test('every alert before the last notification is in exactly one, and two months are covered', () => {
+test('every alert before the last notification is in exactly one, and two months are covered', async () => {
   const fields = fc.record({
     cycle: fc.constantFrom('weekly', 'monthly', 'yearly'),
     startDate: fc.nat(60).map((days) => addDays('2027-01-15', days)),
     reminderLeadDays: fc.nat(30),
   })
-  fc.assert(
-    fc.property(fc.array(fields, { minLength: 1, maxLength: 200, size: 'max' }), (all) => {
-      const expenses = all.map((each, n) => bill(n, each))
-      const { schedule } = review(expenses)
-      const last = schedule.at(-1)
-      const window = { today: '2027-01-15', remindFrom: '2027-01-15', until: addDays(last.day, -1) }
+  await fc.assert(
+    fc.asyncProperty(
+      fc.array(fields, { minLength: 1, maxLength: 200, size: 'max' }),
+      async (all) => {
+        const expenses = all.map((each, n) => bill(n, each))
+        const { schedule } = await review(expenses)
+        const last = schedule.at(-1)
+        const window = {
+          today: '2027-01-15',
+          remindFrom: '2027-01-15',
+          until: addDays(last.day, -1),
+        }
 
-      expect(schedule.length).toBeLessThanOrEqual(MAX_PENDING)
-      expect(last.alerts).toEqual([])
-      expect(last.day > '2027-03-16').toBe(true)
-      expect(schedule.flatMap(({ keys }) => keys).sort()).toEqual(
-        plannedAlerts(dataOf(expenses), window)
-          .map(({ key }) => key)
-          .sort(),
-      )
-    }),
+        expect(schedule.length).toBeLessThanOrEqual(MAX_PENDING)
+        expect(last.alerts).toEqual([])
+        expect(last.day > '2027-03-16').toBe(true)
+        expect(schedule.flatMap(({ keys }) => keys).sort()).toEqual(
+          plannedAlerts(dataOf(expenses), window)
+            .map(({ key }) => key)
+            .sort(),
+        )
+      },
+    ),
     { seed: 64, numRuns: 30 },
   )
+})
+
+test('planning 1,000 bills pauses before more than a few are read', async () => {
+  const read = new Set()
+  const watched = (expense) =>
+    new Proxy(expense, { get: (target, field) => (read.add(target), target[field]) })
+  let most = 0
+  async function pause() {
+    most = Math.max(most, read.size)
+    read.clear()
+  }
+
+  const bills = Array.from({ length: 1000 }, (_, n) => watched(bill(n)))
+  const { schedule } = await review(bills, { pause })
+  await pause()
+
+  expect(schedule[0].keys).toHaveLength(1000)
+  expect(most).toBe(10)
 })

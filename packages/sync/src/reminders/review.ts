@@ -1,17 +1,13 @@
 import type { Notification } from '@dueday/api'
 import { MINUTE_MS } from '@dueday/dates'
-import type { PersonalData } from '@dueday/domain'
 import { stillNews, unshownAlerts, withShown, type Ledger } from './ledger'
-import { planReminders, type Reminder } from './plan'
+import { planReminders, type PlanInput, type Reminder } from './plan'
 import { reminderInstant } from './reminder-instant'
 
 type ScheduledReminder = Reminder & Ledger['pending'][number]
 
-export interface ReviewInput {
-  data: PersonalData
+export interface ReviewInput extends Omit<PlanInput, 'alerted'> {
   inbox: Notification[]
-  reminderHour: number
-  now: number
   deviceNow: number
   /** As the last review left it, if there was one. */
   ledger: Ledger | undefined
@@ -22,7 +18,7 @@ export interface ReviewInput {
 }
 
 /** What a phone should show now and have pending, so that no key is shown twice on it. */
-export function reviewReminders(input: ReviewInput) {
+export async function reviewReminders(input: ReviewInput) {
   const { data, inbox, reminderHour, now, deviceNow, ledger, firstLoad, allowed } = input
   const rung = ledger?.pending.filter(({ ringsAt }) => ringsAt <= deviceNow) ?? []
   const shownBefore = withShown(
@@ -40,12 +36,13 @@ export function reviewReminders(input: ReviewInput) {
 
   // To the minute, so that the jitter of each sync does not move every alarm.
   const clockError = Math.round((deviceNow - now) / MINUTE_MS) * MINUTE_MS
-  const schedule = (allowed ? planReminders({ data, reminderHour, now, alerted }) : [])
-    .map((reminder): ScheduledReminder => {
-      const ringsAt = reminderInstant(reminder.day, reminderHour, data.timeZone) + clockError
-      return { ...reminder, ringsAt, id: `${ringsAt}:${reminder.keys[0] ?? 'open'}` }
-    })
-    .filter(({ ringsAt }) => ringsAt > deviceNow)
+  const schedule: ScheduledReminder[] = []
+  for (const reminder of allowed ? await planReminders({ ...input, alerted }) : []) {
+    const ringsAt = reminderInstant(reminder.day, reminderHour, data.timeZone) + clockError
+    const id = `${ringsAt}:${reminder.keys[0] ?? 'open'}`
+    if (ringsAt > deviceNow) schedule.push({ ...reminder, ringsAt, id })
+    await input.pause()
+  }
 
   return {
     showNow: allowed && ledger && !firstLoad ? stillNews(arrived, data, now) : [],

@@ -13,25 +13,42 @@ Notifications.setNotificationHandler({
   }),
 })
 
+/** iOS counts in whole seconds, and refuses a moment that has passed. */
+const SOONEST_MS = 2000
+
 type Wanted = { id: string; ringsAt: number; content: Content }
 
-/** Changes only what differs, and cancels first so as never to pass the system's limit. */
-export async function setPending(wanted: Wanted[], untouchedIds: string[]) {
-  const missing = new Map(wanted.map((notification) => [notification.id, notification]))
+type Options = {
+  untouchedIds: string[]
+  /**
+   * Sets even those that the system lists. Android goes on listing alarms that a force stop took
+   * away, and an alarm set before exact alarms were allowed stays inexact.
+   */
+  renew: boolean
+}
+
+const isImminent = ({ ringsAt }: Wanted) => ringsAt < Date.now() + SOONEST_MS
+
+/** Cancels first, so as never to pass the system's limit. */
+export async function setPending(wanted: Wanted[], { untouchedIds, renew }: Options) {
+  const byId = new Map(wanted.map((notification) => [notification.id, notification]))
+  const standing = new Set<Wanted>()
   for (const { identifier, content } of await Notifications.getAllScheduledNotificationsAsync()) {
-    const next = missing.get(identifier)?.content
-    if (next?.title === content.title && next.body === content.body) missing.delete(identifier)
-    else if (!untouchedIds.includes(identifier)) {
+    const next = byId.get(identifier)
+    if (next?.content.title === content.title && next.content.body === content.body) {
+      standing.add(next)
+    } else if (!untouchedIds.includes(identifier)) {
       await Notifications.cancelScheduledNotificationAsync(identifier)
     }
   }
-  for (const { id, ringsAt, content } of missing.values()) {
+  for (const notification of wanted) {
+    if (standing.has(notification) && (!renew || isImminent(notification))) continue
     await Notifications.scheduleNotificationAsync({
-      identifier: id,
-      content: { ...content, sound: true },
+      identifier: notification.id,
+      content: { ...notification.content, sound: true },
       trigger: {
         type: Notifications.SchedulableTriggerInputTypes.DATE,
-        date: ringsAt,
+        date: Math.max(notification.ringsAt, Date.now() + SOONEST_MS),
         channelId: CHANNEL_ID,
       },
     })

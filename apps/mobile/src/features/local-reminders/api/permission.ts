@@ -3,11 +3,6 @@ import { t } from 'i18next'
 import { Linking } from 'react-native'
 import { CHANNEL_ID, type PermissionStatus } from '../model/types'
 
-function statusOf({ granted, canAskAgain }: Notifications.NotificationPermissionsStatus) {
-  if (granted) return 'granted'
-  return canAskAgain ? 'undetermined' : 'denied'
-}
-
 /** Does nothing on iOS. Android 13 shows its prompt only once a channel exists. */
 export function createChannel() {
   return Notifications.setNotificationChannelAsync(CHANNEL_ID, {
@@ -17,12 +12,17 @@ export function createChannel() {
 }
 
 export async function readPermission(): Promise<PermissionStatus> {
-  return statusOf(await Notifications.getPermissionsAsync())
+  // On Android `granted` can hold while the app's notifications are switched off.
+  const { status, granted, canAskAgain } = await Notifications.getPermissionsAsync()
+  if (status !== 'granted') return canAskAgain && !granted ? 'undetermined' : 'denied'
+  const channel = await Notifications.getNotificationChannelAsync(CHANNEL_ID)
+  return channel?.importance === Notifications.AndroidImportance.NONE ? 'denied' : 'granted'
 }
 
 export async function askPermission(): Promise<PermissionStatus> {
   await createChannel()
-  return statusOf(await Notifications.requestPermissionsAsync())
+  await Notifications.requestPermissionsAsync()
+  return readPermission()
 }
 
 export const openSettings = (): Promise<void> => Linking.openSettings()

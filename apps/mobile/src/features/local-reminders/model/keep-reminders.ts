@@ -4,10 +4,13 @@ import { personalDataOf } from '@/shared/store'
 import { clearAll, setPending, showNow } from '../api/notifications'
 import { createChannel, readPermission } from '../api/permission'
 import { contentOf } from './content'
+import { pauses, whileInSight } from './pauses'
 
 const LEDGER = 'reminders'
 /** More than this from one sync ring as one. */
 const MAX_SHOWN_AT_ONCE = 3
+/** Lets a save be drawn first, and a run of taps share one review. */
+export const REVIEW_DELAY_MS = 300
 
 const working = inTurn()
 
@@ -17,15 +20,18 @@ export const clearReminders = () => working(clearAll).catch(console.warn)
 export function keepReminders(replica: Replica): () => void {
   let ledger: Ledger | undefined
   let firstLoad = !replica.getState().loaded
-  let timer: ReturnType<typeof setTimeout> | undefined
+  let isRequested = false
+  let wasAway = true
   let stopped = false
 
   async function review() {
+    isRequested = false
     ledger ??= await replica.readNote(LEDGER, isLedger)
     const allowed = (await readPermission()) === 'granted'
     if (stopped) return
     const state = replica.getState()
-    const result = reviewReminders({
+    const pause = pauses()
+    const result = await reviewReminders({
       data: personalDataOf(state),
       inbox: listOf(state.records, 'notification'),
       reminderHour: state.user.reminderHour,
@@ -34,40 +40,49 @@ export function keepReminders(replica: Replica): () => void {
       ledger,
       firstLoad,
       allowed,
+      pause,
     })
     firstLoad = !state.loaded
     // Noted first: a crash may then cost an alert, which the inbox has, but never repeats one.
     ledger = result.ledger
     await replica.writeNote(LEDGER, ledger)
 
+    const wanted = []
+    for (const { id, ringsAt, alerts } of result.schedule) {
+      wanted.push({ id, ringsAt, content: contentOf(alerts) })
+      await pause()
+    }
+    const renew = wasAway
+    wasAway = false
     await createChannel()
-    const wanted = result.schedule.map((each) => ({ ...each, content: contentOf(each.alerts) }))
-    await setPending(wanted, result.rungIds)
+    await setPending(wanted, { untouchedIds: result.rungIds, renew })
     const news = result.showNow
     const groups = news.length > MAX_SHOWN_AT_ONCE ? [news] : news.map((alert) => [alert])
     for (const alerts of groups) await showNow(contentOf(alerts))
   }
 
-  // Behind a timer, so that a save is drawn before the planning starts.
-  function requestReview() {
-    clearTimeout(timer)
-    timer = setTimeout(() => working(review).catch(console.warn))
+  async function requestReview() {
+    if (isRequested) return
+    isRequested = true
+    await whileInSight(REVIEW_DELAY_MS)
+    await working(review).catch(console.warn)
   }
 
   let reviewed = replica.getState().records
   const unsubscribe = replica.subscribe(() => {
     const { records } = replica.getState()
-    if (records !== reviewed) requestReview()
+    if (records !== reviewed) void requestReview()
     reviewed = records
   })
   const appState = AppState.addEventListener('change', (status) => {
-    if (status === 'active') requestReview()
+    if (status !== 'active') return
+    wasAway = true
+    void requestReview()
   })
-  requestReview()
+  void requestReview()
 
   return () => {
     stopped = true
-    clearTimeout(timer)
     unsubscribe()
     appState.remove()
   }

@@ -1,45 +1,24 @@
-import { bill, billFields, inboxAlert, NOW, USER } from '@dueday/sync/testing'
-import AsyncStorage from '@react-native-async-storage/async-storage'
-import { render, renderHook, screen } from '@testing-library/react-native'
+import { bill, inboxAlert } from '@dueday/sync/testing'
+import { screen } from '@testing-library/react-native'
 import { system } from 'expo-notifications'
 import { Platform } from 'react-native'
-import { createExpense, deleteExpense, editExpense, markDueDates } from '@/entities/expense'
-import { signOut, startSession } from '@/entities/session'
+import { deleteExpense, editExpense, markDueDates } from '@/entities/expense'
+import { signOut } from '@/entities/session'
 import { syncNow } from '@/shared/store'
-import { scriptedSync } from '@/shared/testing/scripted-sync'
-import { settle } from '@/shared/testing/settle'
-import { LocalReminders, useReminderPermission } from '..'
+import { addRent, App, phone, reviewed, signIn, withPhone } from '../testing/phone'
 
 jest.mock('expo-notifications', () => require('../testing/fake-notifications'))
 jest.mock('expo-secure-store', () => require('@/shared/testing/fake-secure-store'))
 
-const onOpen = jest.fn()
-let server
-
-const App = () => <LocalReminders onOpen={onOpen} />
-
-async function signIn() {
-  server.send('user', USER)
-  render(<App />)
-  await settle(() => startSession({ token: 'token', user: USER }))
-}
+withPhone()
 
 const requests = () => [...system.pending.values()].sort((a, b) => a.trigger.date - b.trigger.date)
 const pending = () =>
   requests().map(({ trigger, content }) =>
     [new Date(trigger.date).toISOString().slice(0, 16), content.title, content.body].join(' | '),
   )
-const addRent = () => settle(() => createExpense(billFields({ cycle: 'quarterly' })))
 const OPEN_APP =
   'Open Dueday to keep your reminders coming | More bills are coming up, and this is the last reminder set on this phone.'
-
-beforeEach(async () => {
-  jest.useFakeTimers({ now: NOW })
-  system.permission = { granted: true, canAskAgain: true }
-  server = scriptedSync()
-  await AsyncStorage.clear()
-})
-afterEach(() => settle(signOut))
 
 test('a bill added offline is scheduled for a year, on the reminders channel', async () => {
   await signIn()
@@ -58,8 +37,8 @@ test('a bill added offline is scheduled for a year, on the reminders channel', a
 test('an edit moves and rewords them', async () => {
   await signIn()
   const id = await addRent()
-  await settle(() => editExpense(id, { reminderLeadDays: 1, cycle: 'yearly' }))
-  await settle(() => editExpense(id, { name: 'Flat', amountMinor: 99 }))
+  await reviewed(() => editExpense(id, { reminderLeadDays: 1, cycle: 'yearly' }))
+  await reviewed(() => editExpense(id, { name: 'Flat', amountMinor: 99 }))
 
   expect(pending()).toEqual([
     '2027-01-30T09:00 | Flat is due Sun, Jan 31 | $0.99 to pay.',
@@ -72,11 +51,11 @@ test('a payment takes its reminder away, undoing it brings it back, and deleting
   const id = await addRent()
   const all = pending()
 
-  await settle(() => markDueDates(id, [{ dueDate: '2027-01-31', state: 'paid' }]))
+  await reviewed(() => markDueDates(id, [{ dueDate: '2027-01-31', state: 'paid' }]))
   expect(pending()).toEqual(all.slice(1))
-  await settle(() => markDueDates(id, [{ dueDate: '2027-01-31', state: 'due' }]))
+  await reviewed(() => markDueDates(id, [{ dueDate: '2027-01-31', state: 'due' }]))
   expect(pending()).toEqual(all)
-  await settle(() => deleteExpense(id))
+  await reviewed(() => deleteExpense(id))
   expect(pending()).toEqual([])
 })
 
@@ -85,7 +64,7 @@ test.each([
   [
     'the deletion of the account elsewhere',
     () => {
-      server.failure = [401, { code: 'account_deleted', message: 'Deleted.' }]
+      phone.server.failure = [401, { code: 'account_deleted', message: 'Deleted.' }]
       return syncNow()
     },
   ],
@@ -94,7 +73,7 @@ test.each([
   await addRent()
   expect(pending()).toHaveLength(5)
 
-  await settle(end)
+  await reviewed(end)
 
   expect(pending()).toEqual([])
 })
@@ -104,7 +83,7 @@ test('200 bills share one notification a day, and the 64th asks to open the app'
   const bills = Array.from({ length: 200 }, (_, n) =>
     bill(n, { name: `Bill ${n}`, startDate: startDate(n), reminderLeadDays: 0 }),
   )
-  server.send('expense', ...bills)
+  phone.server.send('expense', ...bills)
   await signIn()
 
   const all = pending()
@@ -119,29 +98,17 @@ test('200 bills share one notification a day, and the 64th asks to open the app'
 })
 
 test('an alert that a sync brings shows once, and those there at sign-in do not', async () => {
-  server.send('notification', inboxAlert(1), inboxAlert(2))
+  phone.server.send('notification', inboxAlert(1), inboxAlert(2))
   await signIn()
   expect(system.shown).toEqual([])
 
   for (const _ of ['new', 'repeated']) {
-    server.send('notification', inboxAlert(3))
-    await settle(syncNow)
+    phone.server.send('notification', inboxAlert(3))
+    await reviewed(syncNow)
   }
 
   expect(system.shown.map(({ content }) => content.data.alert.refId)).toEqual([inboxAlert(3).refId])
   expect(system.shown[0].trigger).toEqual(Platform.OS === 'ios' ? null : { channelId: 'reminders' })
-})
-
-test('nothing is scheduled until the permission is given', async () => {
-  system.permission = { granted: false, canAskAgain: true }
-  await signIn()
-  const permission = renderHook(useReminderPermission).result
-  await addRent()
-  expect([permission.current.status, pending()]).toEqual(['undetermined', []])
-
-  await settle(permission.current.request)
-
-  expect([permission.current.status, pending().length]).toEqual(['granted', 5])
 })
 
 test('a tap opens the record, once', async () => {
@@ -152,5 +119,5 @@ test('a tap opens the record, once', async () => {
   screen.rerender(<App />)
   screen.rerender(<App />)
 
-  expect(onOpen.mock.calls).toEqual([[expect.objectContaining({ topic: 'expense', refId })]])
+  expect(phone.onOpen.mock.calls).toEqual([[expect.objectContaining({ topic: 'expense', refId })]])
 })

@@ -5,6 +5,7 @@ import { currentReplica, useStore } from '@/shared/store'
 import type { Content } from '../model/content'
 import { clearReminders, keepReminders } from '../model/keep-reminders'
 import type { LocalRemindersProps } from '../model/types'
+import { useFirstAsk } from '../model/use-first-ask'
 import { useReminderPermission } from '../model/use-reminder-permission'
 
 /** Draws nothing. It schedules the phone's notifications, and reports a tap on one. */
@@ -15,6 +16,7 @@ export function LocalReminders({ onOpen }: LocalRemindersProps) {
   const tapped = useLastNotificationResponse()
   const handleOpen = useEffectEvent(onOpen)
 
+  useFirstAsk(replica)
   useEffect(() => replica && keepReminders(replica), [replica, allowed])
 
   useEffect(() => {
