@@ -20,6 +20,11 @@ export function rowLock(db: AnyDb, table: string): RawBuilder<unknown> {
   return isPostgres(db) ? sql`for no key update of ${sql.table(table)}` : NOTHING
 }
 
+/** For `modifyEnd`: keeps the selected rows unchanged until the commit, while others may do the same. */
+export function rowShare(db: AnyDb, table: string): RawBuilder<unknown> {
+  return isPostgres(db) ? sql`for share of ${sql.table(table)}` : NOTHING
+}
+
 /** For `modifyEnd`: holds the selected rows, passing over those that another worker holds. */
 export function rowClaim(db: AnyDb, table: string): RawBuilder<unknown> {
   return isPostgres(db) ? sql`${rowLock(db, table)} skip locked` : NOTHING

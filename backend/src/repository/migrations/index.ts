@@ -6,6 +6,7 @@ import * as splits from './004-splits'
 import * as billing from './005-billing'
 import * as budgets from './006-budgets'
 import * as attachments from './007-attachments'
+import * as largeProviders from './009-large-providers'
 
 // A released migration is never edited: add the next one.
 export const migrations: Record<string, Migration> = {
@@ -16,4 +17,5 @@ export const migrations: Record<string, Migration> = {
   '005-billing': billing,
   '006-budgets': budgets,
   '007-attachments': attachments,
+  '009-large-providers': largeProviders,
 }
