@@ -7,6 +7,7 @@ import * as billing from './005-billing'
 import * as budgets from './006-budgets'
 import * as attachments from './007-attachments'
 import * as largeProviders from './009-large-providers'
+import * as deletion from './010-deletion'
 
 // A released migration is never edited: add the next one.
 export const migrations: Record<string, Migration> = {
@@ -18,4 +19,5 @@ export const migrations: Record<string, Migration> = {
   '006-budgets': budgets,
   '007-attachments': attachments,
   '009-large-providers': largeProviders,
+  '010-deletion': deletion,
 }
