@@ -17,6 +17,7 @@ export async function bundle(entry, outfile) {
     target: 'node20',
     external: NATIVE_MODULES,
     banner: { js: REQUIRE },
+    // Read only under --enable-source-maps, as it costs much memory. Names are kept in any case.
     sourcemap: true,
     sourcesContent: false,
   })

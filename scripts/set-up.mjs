@@ -7,6 +7,7 @@ import { fileURLToPath } from 'node:url'
 
 const root = fileURLToPath(new URL('..', import.meta.url))
 const inRoot = (path) => join(root, path)
+const exists = (path) => existsSync(inRoot(path))
 const { packageManager } = JSON.parse(readFileSync(inRoot('package.json'), 'utf8'))
 
 const NOT_SOURCE = /^(?:\..*|node_modules|dist|ios|android|uniwind-types\.d\.ts|.*\.tsbuildinfo)$/
@@ -38,7 +39,7 @@ function whenChanged(mark, inputs, announcement, step) {
   const hash = createHash('sha256').update(process.versions.modules)
   for (const file of inputs) hash.update(file).update(readFileSync(inRoot(file)))
   const fingerprint = hash.digest('hex')
-  if (existsSync(inRoot(mark)) && readFileSync(inRoot(mark), 'utf8') === fingerprint) return
+  if (exists(mark) && readFileSync(inRoot(mark), 'utf8') === fingerprint) return
   console.log(announcement)
   step()
   writeFileSync(inRoot(mark), fingerprint)
@@ -54,16 +55,27 @@ function checkNode() {
 
 export function install() {
   checkNode()
-  whenChanged('node_modules/.installed', ['pnpm-lock.yaml'], 'Installing packages…', () =>
-    run('npx', ['--yes', packageManager, 'install', '--frozen-lockfile', '--prod=false'], {
-      CI: 'true',
-    }),
+  // An `npm install` here removes the workspaces' packages, and leaves this list of its own.
+  const inputs = ['pnpm-lock.yaml', 'node_modules/.package-lock.json'].filter(exists)
+  // The options of an npm command that is waiting for this one would otherwise be inherited.
+  const env = { CI: 'true', npm_config_global: 'false', npm_config_dry_run: 'false' }
+  whenChanged('node_modules/.installed', inputs, 'Installing packages…', () =>
+    run('npx', ['--yes', packageManager, 'install', '--frozen-lockfile', '--prod=false'], env),
   )
 }
 
 export function buildWebApp() {
-  const inputs = ['pnpm-lock.yaml', ...sourceFiles('apps/mobile'), ...sourceFiles('packages')]
-  whenChanged('apps/mobile/dist/.built', inputs, 'Building the web app…', () =>
-    run('node', ['apps/mobile/scripts/build-web.mjs']),
+  const inputs = ['pnpm-lock.yaml', ...['apps/mobile', 'packages'].flatMap(sourceFiles)]
+  whenChanged('apps/mobile/dist/.built', inputs, 'Building the web app…', () => {
+    run('node', ['apps/mobile/scripts/build-web.mjs'])
+    run('node', ['scripts/precompress.mjs', 'apps/mobile/dist'])
+  })
+}
+
+export function buildServer() {
+  const sources = ['backend/src', 'packages', 'scripts'].flatMap(sourceFiles)
+  const inputs = ['package.json', 'pnpm-lock.yaml', ...sources]
+  whenChanged('backend/dist/.built', inputs, 'Building the server…', () =>
+    run('node', ['scripts/build-server.mjs']),
   )
 }

@@ -1,12 +1,7 @@
-// The server runs in this process, so signals reach it.
-import { buildWebApp, install } from './set-up.mjs'
+// Runs the `dueday` command from a checkout, in this process so that signals reach it.
+import { buildServer, buildWebApp, install } from './set-up.mjs'
 
 install()
-const { register } = await import('tsx/esm/api')
-register()
-
-const { loadSettings } = await import('../backend/src/settings.ts')
-const settings = loadSettings()
+buildServer()
 buildWebApp()
-const { serve } = await import('../backend/src/serve.ts')
-await serve(settings)
+await import('../backend/dist/bin/dueday.mjs')

@@ -1,10 +1,10 @@
-import { pino } from 'pino'
 import { systemClock } from './clock'
 import { features } from './features'
 import { createLocalBillingGateway } from './gateways/billing'
 import { databaseFileStore } from './gateways/files'
 import { consoleMailer } from './gateways/mailer'
 import { createLocalPushGateway } from './gateways/push'
+import { createLog } from './log'
 import type { Database } from './repository/database/database'
 import type { Context } from './service/context'
 
@@ -16,7 +16,7 @@ export function createContext(database: Database, given: Partial<Context> = {}):
   return {
     ...database,
     clock,
-    log: pino({ level: 'warn' }),
+    log: createLog(),
     mailer: consoleMailer,
     push: createLocalPushGateway(PUSHES_KEPT),
     billing: createLocalBillingGateway(database, clock),

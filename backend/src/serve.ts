@@ -1,3 +1,4 @@
+import { isIPv6 } from 'node:net'
 import { createContext } from './create-context'
 import { allJobs, allRoutes } from './features'
 import { createSmtpMailer } from './gateways/mailer'
@@ -5,6 +6,7 @@ import { startJobs } from './jobs/runner'
 import { openDatabase } from './open-database'
 import type { Context } from './service/context'
 import { refuseSetting, type Settings } from './settings'
+import { listen } from './transport/listen'
 import { createApi } from './transport/server'
 import { serveWebApp } from './transport/web-app'
 
@@ -15,42 +17,50 @@ export interface ServeOptions {
   adapt?: (context: Context) => Partial<Context>
 }
 
-async function listen(context: Context, { host, port, trustProxy, publicUrl }: Settings) {
+async function startApi(context: Context, { host, port, trustProxy, publicUrl }: Settings) {
   const api = createApi(context, allRoutes, trustProxy)
   await serveWebApp(api)
   await api.ready()
-  const address = await api
-    .listen({ host, port })
-    .catch((error: NodeJS.ErrnoException) =>
-      refuseSetting(
-        error.code === 'EADDRINUSE' || error.code === 'EACCES' ? 'PORT' : 'HOST',
-        error,
-      ),
-    )
-  context.publicUrl = publicUrl ?? address
-  return { address, close: () => api.close() }
+  const listening = await listen(api, host, port).catch((error: NodeJS.ErrnoException) =>
+    refuseSetting(error.code === 'EADDRINUSE' || error.code === 'EACCES' ? 'PORT' : 'HOST', error),
+  )
+  context.publicUrl = publicUrl ?? listening.address
+  return listening
+}
+
+function configured({ smtpUrl, mailFrom, publicUrl, host, port }: Settings): Partial<Context> {
+  return {
+    // A worker listens nowhere, so it goes by where an API with the same settings would.
+    publicUrl: publicUrl ?? `http://${isIPv6(host) ? `[${host}]` : host}:${port}`,
+    ...(smtpUrl && { mailer: createSmtpMailer(smtpUrl, mailFrom) }),
+  }
 }
 
 /** Runs until a signal, then finishes the work in hand. */
 export async function serve(settings: Settings, { role = 'all', adapt }: ServeOptions = {}) {
-  const { smtpUrl, mailFrom, publicUrl } = settings
   const database = await openDatabase(settings)
-  const given = {
-    ...(smtpUrl && { mailer: createSmtpMailer(smtpUrl, mailFrom) }),
-    ...(publicUrl && { publicUrl }),
-  }
+  const given = configured(settings)
   // Made again, so that the local gateways follow an adapted clock.
   const context = createContext(database, { ...given, ...adapt?.(createContext(database, given)) })
 
-  const api = role === 'worker' ? undefined : await listen(context, settings)
+  const api = role === 'worker' ? undefined : await startApi(context, settings)
   const stopJobs = role === 'api' ? undefined : startJobs(context, allJobs)
 
-  let stopping: Promise<void> | undefined
-  const stop = () => {
-    stopping ??= Promise.all([api?.close(), stopJobs?.()]).then(() => database.db.destroy())
+  async function finish() {
+    console.log('Finishing the work in hand…')
+    await Promise.all([api?.close(), stopJobs?.()])
+    await database.db.destroy()
   }
+  // Under npm, one Ctrl-C arrives twice.
+  let finishing: Promise<void> | undefined
+  const stop = () => void (finishing ??= finish())
   process.on('SIGINT', stop).on('SIGTERM', stop)
 
-  if (!smtpUrl) console.log('SMTP_URL is not set, so mail and sign-in codes are printed here.')
+  if (!settings.smtpUrl) {
+    console.log('SMTP_URL is not set, so mail and sign-in codes are printed here.')
+  }
+  if (!settings.publicUrl && (settings.smtpUrl || role !== 'all')) {
+    console.log(`PUBLIC_URL is not set, so links begin with ${context.publicUrl}`)
+  }
   console.log(api ? `Dueday is running at ${api.address}` : 'Dueday worker is running')
 }

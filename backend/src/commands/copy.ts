@@ -1,0 +1,26 @@
+import { connectPostgres } from '../open-database'
+import { migrateFile, withSoleAccess } from '../repository/transfer/sqlite-file'
+import { copyToPostgres } from '../repository/transfer/to-postgres'
+import { refuseSetting, sqliteFile, type Settings } from '../settings'
+import { requireFile } from './files'
+
+/** Returns the number of rows. */
+export async function fillPostgres(url: string, file: string): Promise<number> {
+  const { db } = connectPostgres(url)
+  return withSoleAccess(file, (source) => copyToPostgres(source, db)).finally(() => db.destroy())
+}
+
+/**
+ * It refuses a source that a server has open: what that server wrote afterwards would be lost, and
+ * both installations would charge the same periods.
+ */
+export async function copy(settings: Settings): Promise<void> {
+  const { databaseUrl } = settings
+  if (!databaseUrl) refuseSetting('DATABASE_URL', 'must name the PostgreSQL database to copy into')
+  const file = requireFile(sqliteFile(settings))
+  // An older server that is still running must not have its schema changed.
+  await withSoleAccess(file, () => {})
+  await migrateFile(file)
+  const rows = await fillPostgres(databaseUrl, file)
+  console.log(`Copied ${rows} rows. From now on, always start Dueday with this DATABASE_URL.`)
+}
