@@ -1,5 +1,7 @@
 import { collectionJob } from '../jobs/collection'
-import { eraseBilling, followProfile } from '../service/billing/accounts'
+import { payerNoticeJob } from '../jobs/payer-notices'
+import { eraseBilling } from '../service/billing/deletion'
+import { followProfile } from '../service/billing/payer-profile'
 import { subscriptionFeed } from '../service/billing/queries'
 import { checkoutPageRoutes } from '../transport/checkout/routes'
 import { planRoutes } from '../transport/routes/plans'
@@ -9,7 +11,7 @@ import type { Feature } from './feature'
 
 export const billing: Feature = {
   routes: [providerRoutes, planRoutes, subscriptionRoutes, checkoutPageRoutes],
-  jobs: [collectionJob],
+  jobs: [collectionJob, payerNoticeJob],
   hooks: { profileChanged: followProfile, erase: eraseBilling },
   feeds: { subscription: subscriptionFeed },
 }

@@ -40,6 +40,8 @@ export type ChargeAnswer =
 export interface BillingGateway {
   /** True if it moves no money. */
   readonly testMode: boolean
+  /** How many calls each worker may have under way. */
+  readonly callsAtOnce: number
   /** Returns the gateway's code for the plan. */
   createPlan(plan: GatewayPlan): Promise<string>
   /** The page that takes the payer's card, and then brings its token to `completionUrl`. */

@@ -1,5 +1,5 @@
-import type { Db } from '../database/database'
 import { insertMany, updateMany } from '../database/bulk'
+import type { Db } from '../database/database'
 import { isOneOf } from '../database/dialect'
 import type { AttemptRow, SettlementRow } from '../tables/billing'
 

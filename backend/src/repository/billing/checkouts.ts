@@ -1,22 +1,14 @@
 import type { Db } from '../database/database'
-import { rowLock } from '../database/dialect'
 import type { CheckoutRow } from '../tables/billing'
-
-const selectCheckouts = (db: Db) => db.selectFrom('checkouts').selectAll()
 
 export function findCheckout(
   db: Db,
   by: { id: string; payerUserId: string } | { secretHash: string },
 ) {
-  return selectCheckouts(db)
+  return db
+    .selectFrom('checkouts')
+    .selectAll()
     .where((eb) => eb.and(by))
-    .executeTakeFirst()
-}
-
-export function lockCheckout(db: Db, id: string): Promise<CheckoutRow | undefined> {
-  return selectCheckouts(db)
-    .where('id', '=', id)
-    .modifyEnd(rowLock(db, 'checkouts'))
     .executeTakeFirst()
 }
 

@@ -1,7 +1,7 @@
-import type { Db } from '../database/database'
-import { insertMany } from '../database/bulk'
-import { isOneOf } from '../database/dialect'
 import { sql } from 'kysely'
+import { insertMany } from '../database/bulk'
+import type { Db } from '../database/database'
+import { isOneOf } from '../database/dialect'
 import type { GatewayCardRow, GatewayChargeRow } from '../tables/billing'
 
 export async function insertCard(db: Db, card: GatewayCardRow): Promise<void> {

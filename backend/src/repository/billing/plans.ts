@@ -1,5 +1,5 @@
 import type { Db } from '../database/database'
-import { rowLock } from '../database/dialect'
+import { rowLock, rowShare } from '../database/dialect'
 import type { PlanRow } from '../tables/billing'
 
 const selectPlans = (db: Db) => db.selectFrom('plans').selectAll()
@@ -8,9 +8,13 @@ export function findPlan(db: Db, id: string): Promise<PlanRow | undefined> {
   return selectPlans(db).where('id', '=', id).executeTakeFirst()
 }
 
-/** Editing a plan and subscribing to it both take this lock, so no price changes under a payer. */
 export function lockPlan(db: Db, id: string): Promise<PlanRow | undefined> {
   return selectPlans(db).where('id', '=', id).modifyEnd(rowLock(db, 'plans')).executeTakeFirst()
+}
+
+/** Keeps edits out until the commit, so no price changes under a payer. Other payers may pass. */
+export function holdPlan(db: Db, id: string): Promise<PlanRow | undefined> {
+  return selectPlans(db).where('id', '=', id).modifyEnd(rowShare(db, 'plans')).executeTakeFirst()
 }
 
 /** Newest first. */

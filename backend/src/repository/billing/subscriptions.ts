@@ -1,8 +1,8 @@
-import type { Db } from '../database/database'
-import { updateMany } from '../database/bulk'
-import { isOneOf, rowLock, rowClaim } from '../database/dialect'
-import { LIVE_STATES, type SubscriptionState } from '@dueday/domain'
+import type { SubscriptionState } from '@dueday/domain'
 import { sql } from 'kysely'
+import { updateMany } from '../database/bulk'
+import type { Db } from '../database/database'
+import { isOneOf, rowLock, rowClaim } from '../database/dialect'
 import type { SubscriptionRow } from '../tables/billing'
 
 /** A subscription with the names that its alerts use and the clocks that they follow. */
@@ -61,6 +61,10 @@ export async function lockSubscriptions(db: Db, ids: string[]): Promise<Subscrip
   return findSubscriptions(db, await idsOf(query.modifyEnd(rowLock(db, 'subscriptions'))))
 }
 
+export async function lockSubscriptionsOf(db: Db, payerUserId: string) {
+  return lockSubscriptions(db, await listSubscriptionIds(db, { payerUserId }))
+}
+
 export async function lockDueSubscriptions(db: Db, now: number, limit: number) {
   const query = selectIds(db).where('dueAt', '<=', now).orderBy('dueAt').limit(limit)
   return findSubscriptions(db, await idsOf(query.modifyEnd(rowClaim(db, 'subscriptions'))))
@@ -71,7 +75,6 @@ export interface SubscriptionFilter {
   providerId?: string
   planId?: string
   state?: SubscriptionState
-  liveOnly?: boolean
   /** Already folded as `searchText` is. */
   search?: string
   before?: string
@@ -79,14 +82,13 @@ export interface SubscriptionFilter {
 }
 
 /** Newest first. */
-export function listSubscriptionIds(db: Db, filter: SubscriptionFilter): Promise<string[]> {
-  const { payerUserId, providerId, planId, state, liveOnly, search, before, limit } = filter
+function listSubscriptionIds(db: Db, filter: SubscriptionFilter): Promise<string[]> {
+  const { payerUserId, providerId, planId, state, search, before, limit } = filter
   let query = selectIds(db).orderBy('id', 'desc')
   if (payerUserId) query = query.where('payerUserId', '=', payerUserId)
   if (providerId) query = query.where('providerId', '=', providerId)
   if (planId) query = query.where('planId', '=', planId)
   if (state) query = query.where('state', '=', state)
-  if (liveOnly) query = query.where('state', 'in', LIVE_STATES)
   if (before) query = query.where('id', '<', before)
   if (limit) query = query.limit(limit)
   if (search) {
@@ -108,15 +110,6 @@ export async function listComingRetries(db: Db, providerId: string, limit: numbe
   return findSubscriptions(db, await idsOf(query.orderBy('nextChargeAt').limit(limit)))
 }
 
-export function listPayersOf(db: Db, providerId: string, planId?: string) {
-  return db
-    .selectFrom('subscriptions')
-    .select(['id', 'payerUserId'])
-    .where('providerId', '=', providerId)
-    .$if(planId !== undefined, (query) => query.where('planId', '=', planId ?? ''))
-    .execute()
-}
-
 export async function insertSubscription(
   db: Db,
   row: SubscriptionRow,
@@ -125,18 +118,47 @@ export async function insertSubscription(
   return selectRecords(db).where('subscriptions.id', '=', row.id).executeTakeFirstOrThrow()
 }
 
-/** Writes only `columns`, since each costs time for every row and may cost an index entry. */
-export function updateSubscriptions(
+export interface Revision {
+  before: SubscriptionRow
+  after: SubscriptionRow
+}
+
+function difference({ before, after }: Revision) {
+  const row: Partial<Record<keyof SubscriptionRow, unknown>> = { id: after.id }
+  let column: keyof SubscriptionRow
+  for (column in after) if (after[column] !== before[column]) row[column] = after[column]
+  return row as Partial<SubscriptionRow> & { id: string }
+}
+
+/**
+ * One statement for each set of changed columns. Naming a column costs SQLite its index entries,
+ * even where the value stays.
+ */
+export async function updateSubscriptions(db: Db, revisions: Iterable<Revision>): Promise<void> {
+  const byColumns = new Map<string, { id: string }[]>()
+  for (const row of Array.from(revisions, difference)) {
+    const columns = Object.keys(row).join()
+    const alike = byColumns.get(columns) ?? []
+    alike.push(row)
+    byColumns.set(columns, alike)
+  }
+  byColumns.delete('id')
+  for (const rows of byColumns.values()) await updateMany(db, 'subscriptions', rows)
+}
+
+/** Ends all of a provider's live subscriptions, leaving each only its business with the gateway. */
+export async function endSubscriptionsOf(
   db: Db,
-  rows: SubscriptionRow[],
-  columns: (keyof SubscriptionRow)[],
-) {
-  const narrowed = rows.map((row) => {
-    const kept: Record<string, unknown> & { id: string } = { id: row.id }
-    for (const column of columns) if (column !== 'id') kept[column] = row[column]
-    return kept
-  })
-  return updateMany(db, 'subscriptions', narrowed)
+  providerId: string,
+  ending: Partial<SubscriptionRow> & { endedAt: number },
+): Promise<void> {
+  const gatewayAt = sql<number>`coalesce("gatewayAt", ${ending.endedAt})`
+  await db
+    .updateTable('subscriptions')
+    .set({ ...ending, gatewayAt, dueAt: gatewayAt })
+    .where('providerId', '=', providerId)
+    .where('endedAt', 'is', null)
+    .execute()
 }
 
 export type PayerColumns = Pick<

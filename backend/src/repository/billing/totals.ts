@@ -1,6 +1,6 @@
-import type { Db } from '../database/database'
-import { insertMany } from '../database/bulk'
 import { sql } from 'kysely'
+import { insertMany } from '../database/bulk'
+import type { Db } from '../database/database'
 import type { TotalRow } from '../tables/billing'
 
 /** Adds each row to its sum in one lane, and returns that lane's sums. */
@@ -25,9 +25,12 @@ export function listTotals(db: Db, providerId: string, figures: string[]): Promi
     .execute()
 }
 
-export async function deleteTotal(db: Db, { providerId, figure, bucket }: Omit<TotalRow, 'total'>) {
+export async function deleteTotals(
+  db: Db,
+  matching: Pick<TotalRow, 'providerId'> | Omit<TotalRow, 'total'>,
+): Promise<void> {
   await db
     .deleteFrom('providerTotals')
-    .where((eb) => eb.and({ providerId, figure, bucket }))
+    .where((eb) => eb.and(matching))
     .execute()
 }

@@ -1,6 +1,23 @@
 import type { Kysely } from 'kysely'
-import { columnTypes } from '../database/dialect'
+import { columnTypes, isPostgres } from '../database/dialect'
 import { primary } from './columns'
+
+const CUSTOMER_LISTS = {
+  subscriptions_by_provider: ['providerId', 'id'],
+  subscriptions_by_state: ['providerId', 'state', 'id'],
+}
+
+/** A search then reads no row but those that match. PostgreSQL scans its rows as fast without. */
+async function addSearchTextToIndexes(db: Kysely<unknown>): Promise<void> {
+  for (const [name, columns] of Object.entries(CUSTOMER_LISTS)) {
+    await db.schema.dropIndex(name).execute()
+    await db.schema
+      .createIndex(name)
+      .on('subscriptions')
+      .columns([...columns, 'searchText'])
+      .execute()
+  }
+}
 
 export async function up(db: Kysely<unknown>): Promise<void> {
   await db.schema
@@ -8,4 +25,5 @@ export async function up(db: Kysely<unknown>): Promise<void> {
     .addColumn('id', columnTypes(db).key, primary)
     .addColumn('endedPlanName', 'text')
     .execute()
+  if (!isPostgres(db)) await addSearchTextToIndexes(db)
 }

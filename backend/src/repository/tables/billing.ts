@@ -112,6 +112,14 @@ export interface TotalRow {
   total: number
 }
 
+/** A payer who has yet to hear that their provider renamed something or closed. */
+export interface PayerNoticeRow {
+  /** The subscription's. */
+  id: string
+  /** Set if the closing ended it, since the plan itself has lost its name by then. */
+  endedPlanName: string | null
+}
+
 export interface GatewayCardRow {
   id: string
   subscriptionCode: string
@@ -138,6 +146,7 @@ export interface BillingTables {
   settlements: SettlementRow
   /** A sum is spread over lanes, so that transactions seldom wait for the same row. */
   providerTotals: TotalRow & { lane: number }
+  payerNotices: PayerNoticeRow
   gatewayCards: GatewayCardRow
   gatewayCharges: GatewayChargeRow
 }

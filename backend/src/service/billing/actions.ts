@@ -1,12 +1,12 @@
-import type { Context } from '../context'
-import { notFound } from '../refusal'
-import { collectorOf } from './collector'
 import type { Subscription, SubscriptionDetail } from '@dueday/api'
 import { advance, isLive, retryNowFrom } from '@dueday/domain'
 import { lockSubscriptions, type SubscriptionRecord } from '../../repository/billing/subscriptions'
-import { tellPayer, tellProviderOfEnd } from './alerts'
+import type { Context } from '../context'
+import { notFound } from '../refusal'
+import { tellPayer, tellPayerOfEnd, tellProviderOfEnd } from './alerts'
 import { nextAttempt, startAttempt } from './attempts'
 import { withChanges, type BillingChanges } from './changes'
+import { collectorOf } from './collector'
 import { withPeriodPaid } from './outcomes'
 import { readSubscription } from './queries'
 import { refusal } from './refusals'
@@ -35,12 +35,7 @@ export function cancelLocked(changes: BillingChanges, before: SubscriptionRecord
 
   const after = changes.update(before, { ...cancelled, gatewayAt: before.gatewayAt ?? work.now })
   if (userId === after.payerUserId) tellProviderOfEnd(work, after)
-  else
-    tellPayer(work, after, {
-      type: 'subscription_ended',
-      occasion: after.id,
-      message: 'cancelledByProvider',
-    })
+  else tellPayerOfEnd(work, after)
   return after
 }
 

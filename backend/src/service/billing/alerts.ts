@@ -1,6 +1,6 @@
-import type { Work } from '../work'
 import { subscriptionSubject, type Alert, type AlertSubject, type AlertType } from '@dueday/domain'
 import type { SubscriptionRecord } from '../../repository/billing/subscriptions'
+import type { Work } from '../work'
 import { payerView } from './views'
 
 /** Alerts about charges are mailed as well, since a phone learns of them only when it syncs. */
@@ -17,6 +17,11 @@ export function tellPayer(
   const { type, occasion, message, params } = news
   const subject = subscriptionSubject(payerView(record), message, params)
   alertPayer(work, record, { ...subject, type, key: `${type}:${occasion}` })
+}
+
+export function tellPayerOfEnd(work: Work, record: SubscriptionRecord): void {
+  const type = 'subscription_ended'
+  tellPayer(work, record, { type, occasion: record.id, message: 'cancelledByProvider' })
 }
 
 export function tellProviderOfEnd(work: Work, record: SubscriptionRecord): void {

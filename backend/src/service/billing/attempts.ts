@@ -1,5 +1,5 @@
-import { v7 as newId } from 'uuid'
 import { pollTime, type ChargeCause } from '@dueday/domain'
+import { v7 as newId } from 'uuid'
 import type { SubscriptionRecord } from '../../repository/billing/subscriptions'
 import type { AttemptRow } from '../../repository/tables/billing'
 import type { BillingChanges } from './changes'

@@ -1,5 +1,3 @@
-import type { Context } from '../context'
-import { type Work, transact } from '../work'
 import { isLive } from '@dueday/domain'
 import {
   insertAttempts,
@@ -10,6 +8,7 @@ import {
 import {
   insertSubscription,
   updateSubscriptions,
+  type Revision,
   type SubscriptionRecord,
 } from '../../repository/billing/subscriptions'
 import type {
@@ -18,6 +17,8 @@ import type {
   SubscriptionRow,
   TotalRow,
 } from '../../repository/tables/billing'
+import type { Context } from '../context'
+import { type Work, transact } from '../work'
 import { changeTotals, contributions } from './totals'
 
 /** Sends a subscription to its payer's phones. */
@@ -39,13 +40,19 @@ function nextWorkAt(subscription: SubscriptionRow): number | null {
   return times.length > 0 ? Math.min(...times) : null
 }
 
-/** Drops the work that a subscription's state no longer calls for. */
-function withoutStaleWork(subscription: SubscriptionRecord): SubscriptionRecord {
-  const tidy = { ...subscription }
-  if (tidy.state !== 'past_due') Object.assign(tidy, { retryReminderAt: null, newCardAt: null })
-  if (!isLive(tidy.state)) tidy.remindAt = null
-  tidy.dueAt = nextWorkAt(tidy)
-  return tidy
+const NO_RETRY_WORK = { retryReminderAt: null, newCardAt: null }
+
+/** For a subscription that has ended. */
+export const NO_COMING_WORK = { ...NO_RETRY_WORK, remindAt: null }
+
+/** Drops the work that the new state no longer calls for. */
+function changed(before: SubscriptionRecord, fields: Partial<SubscriptionRow>): SubscriptionRecord {
+  const after = { ...before, ...fields }
+  if (after.state !== 'past_due') {
+    Object.assign(after, isLive(after.state) ? NO_RETRY_WORK : NO_COMING_WORK)
+  }
+  after.dueAt = nextWorkAt(after)
+  return after
 }
 
 /**
@@ -57,8 +64,7 @@ export class BillingChanges {
   readonly answeredAttempts: AttemptAnswer[] = []
   readonly settlements: SettlementRow[] = []
   readonly totals: TotalRow[] = []
-  private readonly subscriptions = new Map<string, SubscriptionRecord>()
-  private readonly columns = new Set<keyof SubscriptionRow>()
+  private readonly revisions = new Map<string, Revision>()
 
   constructor(readonly work: Work) {}
 
@@ -70,15 +76,12 @@ export class BillingChanges {
   }
 
   update(before: SubscriptionRecord, fields: Partial<SubscriptionRow>): SubscriptionRecord {
-    const after = withoutStaleWork({ ...before, ...fields })
+    const after = changed(before, fields)
     if (after.state !== before.state) {
       this.totals.push(...contributions(before, -1), ...contributions(after, 1))
     }
-    for (const column of Object.keys(after) as (keyof SubscriptionRow)[]) {
-      if (after[column] === before[column]) continue
-      this.columns.add(column)
-      this.subscriptions.set(after.id, after)
-    }
+    const stored = this.revisions.get(after.id)?.before ?? before
+    this.revisions.set(after.id, { before: stored, after })
     return after
   }
 
@@ -91,7 +94,7 @@ export class BillingChanges {
     await updateAttempts(db, this.answeredAttempts)
     await insertAttempts(db, this.newAttempts)
     await insertSettlements(db, this.settlements)
-    await updateSubscriptions(db, [...this.subscriptions.values()], [...this.columns])
+    await updateSubscriptions(db, this.revisions.values())
     await changeTotals(db, this.totals)
   }
 }

@@ -1,6 +1,8 @@
 import pLimit from 'p-limit'
 import { inGroups } from '../../gateways/billing/in-groups'
 import type { Context } from '../context'
+import { logFailure } from '../health'
+import { Refusal } from '../refusal'
 import type { Errand } from './attempts'
 import { withChanges } from './changes'
 import { claimDue } from './claim'
@@ -8,9 +10,9 @@ import { runErrand } from './errands'
 import { gatewayOf } from './gateway'
 import { recordOutcomes, type Outcome } from './outcomes'
 
-const CALLS_AT_ONCE = 50
+const MAX_CLAIM = 250
 // Two claims are in hand at most. Even if every call times out, all start before their first poll.
-const CLAIM_SIZE = 250
+const CLAIMED_FOR_A_SLOT = 5
 const LONGEST_WAIT_MS = 500
 
 /**
@@ -19,7 +21,8 @@ const LONGEST_WAIT_MS = 500
  */
 function createCollector(context: Context) {
   const gateway = gatewayOf(context)
-  const slot = pLimit(CALLS_AT_ONCE)
+  const slot = pLimit(gateway.callsAtOnce)
+  const claimSize = Math.min(MAX_CLAIM, gateway.callsAtOnce * CLAIMED_FOR_A_SLOT)
   const inHand = new Set<Promise<void>>()
   let onProgress = () => {}
 
@@ -27,7 +30,10 @@ function createCollector(context: Context) {
   const record = inGroups((outcomes: Outcome[]) =>
     withChanges(context, (changes) => recordOutcomes(changes, outcomes)),
   )
-  const warn = (err: unknown) => context.log.warn({ err }, 'The gateway will be asked again')
+  function warn(error: unknown): void {
+    // The gateway's own failures are in the log already.
+    if (!(error instanceof Refusal)) logFailure(context, error, 'The gateway will be asked again')
+  }
 
   /** It never rejects: whatever goes wrong, the errand's next try is booked already. */
   async function conclude(errand: Errand, asking: ReturnType<typeof ask>): Promise<void> {
@@ -66,15 +72,15 @@ function createCollector(context: Context) {
     /** Claims a batch if there is room for one. Returns how much work is claimed or in hand. */
     async sweep(): Promise<number> {
       const earlier = inHand.size
-      if (earlier > CLAIM_SIZE) {
-        await waitUntilInHand(CLAIM_SIZE)
+      if (earlier > claimSize) {
+        await waitUntilInHand(claimSize)
         return earlier
       }
       const { claimed, errands } = await withChanges(context, (changes) =>
-        claimDue(changes, CLAIM_SIZE),
+        claimDue(changes, claimSize),
       )
       errands.forEach(start)
-      if (claimed < CLAIM_SIZE) await waitUntilInHand(0)
+      if (claimed < claimSize) await waitUntilInHand(0)
       return earlier + claimed
     },
 

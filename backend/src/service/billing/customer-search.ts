@@ -1,5 +1,5 @@
-import type { UserRow } from '../../repository/tables/accounts'
 import type { PayerColumns } from '../../repository/billing/subscriptions'
+import type { UserRow } from '../../repository/tables/accounts'
 
 /** Letter case and accents are folded here, since the two databases would each do it their own way. */
 export function foldForSearch(text: string): string {

@@ -1,7 +1,7 @@
-import type { Db } from '../../repository/database/database'
 import { isLive } from '@dueday/domain'
 import type { BillingGateway, ChargeAnswer } from '../../gateways/billing/billing-gateway'
 import { findSubscription } from '../../repository/billing/subscriptions'
+import type { Db } from '../../repository/database/database'
 import type { Errand } from './attempts'
 
 /** Never call this inside a transaction. */

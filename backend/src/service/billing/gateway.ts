@@ -1,5 +1,6 @@
 import type { BillingGateway } from '../../gateways/billing'
 import type { Context } from '../context'
+import { noteOutage, noteWorking } from '../outages'
 import { Refusal } from '../refusal'
 
 /** Short enough that a request which makes two calls answers before the app gives up at 15 s. */
@@ -10,27 +11,39 @@ function unavailable(cause: unknown): Refusal {
   return Object.assign(new Refusal('unavailable', 'gateway_unavailable', message), { cause })
 }
 
-function limited<Args extends unknown[], Result>(call: (...args: Args) => Promise<Result>) {
-  return (...args: Args) =>
-    new Promise<Result>((resolve, reject) => {
-      const fail = (cause: unknown) => reject(unavailable(cause))
-      const timer = setTimeout(() => fail(new Error('Timed out')), TIME_OUT_MS)
-      void call(...args)
-        .then(resolve, fail)
-        .finally(() => clearTimeout(timer))
-    })
-}
-
 /** The gateway, with every call ending in time: in an answer or in an `unavailable` refusal. */
-export function gatewayOf({ billing: gateway }: Context): BillingGateway {
+export function gatewayOf(context: Context): BillingGateway {
+  const { billing: gateway } = context
+
+  // p-timeout builds its error ahead of every call, which a wave of charges would feel.
+  function limited<Args extends unknown[], Result>(call: (...args: Args) => Promise<Result>) {
+    return async (...args: Args) => {
+      let timer: NodeJS.Timeout | undefined
+      try {
+        const answer = await new Promise<Result>((resolve, reject) => {
+          timer = setTimeout(() => reject(new Error('Timed out')), TIME_OUT_MS)
+          call(...args).then(resolve, reject)
+        })
+        noteWorking(context, 'gateway')
+        return answer
+      } catch (cause) {
+        noteOutage(context, 'gateway', cause)
+        throw unavailable(cause)
+      } finally {
+        clearTimeout(timer)
+      }
+    }
+  }
+
   return {
     testMode: gateway.testMode,
-    createPlan: limited(async (plan) => gateway.createPlan(plan)),
-    checkoutUrl: limited(async (url) => gateway.checkoutUrl(url)),
-    authoriseCard: limited(async (planCode, payer) => gateway.authoriseCard(planCode, payer)),
-    charge: limited(async (request) => gateway.charge(request)),
-    lookUp: limited(async (key) => gateway.lookUp(key)),
-    voidCharge: limited(async (request) => gateway.voidCharge(request)),
-    cancel: limited(async (subCode) => gateway.cancel(subCode)),
+    callsAtOnce: gateway.callsAtOnce,
+    createPlan: limited((plan) => gateway.createPlan(plan)),
+    checkoutUrl: limited((url) => gateway.checkoutUrl(url)),
+    authoriseCard: limited((planCode, payer) => gateway.authoriseCard(planCode, payer)),
+    charge: limited((request) => gateway.charge(request)),
+    lookUp: limited((key) => gateway.lookUp(key)),
+    voidCharge: limited((request) => gateway.voidCharge(request)),
+    cancel: limited((subCode) => gateway.cancel(subCode)),
   }
 }

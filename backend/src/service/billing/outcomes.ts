@@ -1,4 +1,3 @@
-import { v7 as newId } from 'uuid'
 import { localDate, monthOf } from '@dueday/dates'
 import {
   advance,
@@ -8,6 +7,7 @@ import {
   type FailureReason,
   type Standing,
 } from '@dueday/domain'
+import { v7 as newId } from 'uuid'
 import type { ChargeAnswer } from '../../gateways/billing/billing-gateway'
 import { lockSubscriptions, type SubscriptionRecord } from '../../repository/billing/subscriptions'
 import type { AttemptRow } from '../../repository/tables/billing'

@@ -1,10 +1,15 @@
-import { addDays } from '@dueday/dates'
+import { addDays, DAY_MS } from '@dueday/dates'
 import { periodDate } from '@dueday/domain'
 import { Temporal } from 'temporal-polyfill'
 import type { Anchor, Price } from '../../repository/tables/billing'
+import { instantAt } from '../zones'
 
 function instantOf(date: string, { anchorTime, anchorZone }: Omit<Anchor, 'anchorAt'>): number {
-  return Temporal.ZonedDateTime.from(`${date}T${anchorTime}[${anchorZone}]`).epochMilliseconds
+  const midnight = instantAt(date, 0, anchorZone)
+  // Only a day with a clock change needs the zone's rules, which are slow to ask.
+  return instantAt(addDays(date, 1), 0, anchorZone) - midnight === DAY_MS
+    ? midnight + Date.parse(`1970-01-01T${anchorTime}Z`)
+    : Temporal.ZonedDateTime.from(`${date}T${anchorTime}[${anchorZone}]`).epochMilliseconds
 }
 
 /** The anchor `days` calendar days after an instant, at the same local time. */

@@ -1,11 +1,6 @@
-import { v7 as newId } from 'uuid'
-import type { Db } from '../../repository/database/database'
-import type { Context } from '../context'
-import { notFound } from '../refusal'
-import { transactAs } from '../accounts/users'
-import { pageOf } from '../paging'
-import { gatewayOf } from './gateway'
 import type { NewPlan, Page, PageQuery, Plan, PlanPatch } from '@dueday/api'
+import { v7 as newId } from 'uuid'
+import { insertRenamingNotices } from '../../repository/billing/payer-notices'
 import {
   findPlan,
   insertPlan,
@@ -14,9 +9,14 @@ import {
   updatePlan,
 } from '../../repository/billing/plans'
 import { findProviderOf } from '../../repository/billing/providers'
-import type { PlanRow, Price } from '../../repository/tables/billing'
 import { listTotals } from '../../repository/billing/totals'
-import { showRenaming } from './providers'
+import type { Db } from '../../repository/database/database'
+import type { PlanRow, Price } from '../../repository/tables/billing'
+import { transactAs } from '../accounts/users'
+import type { Context } from '../context'
+import { pageOf } from '../paging'
+import { notFound } from '../refusal'
+import { gatewayOf } from './gateway'
 import { refusal } from './refusals'
 import { FIGURES } from './totals'
 import { publicPlan } from './views'
@@ -94,7 +94,7 @@ export async function changePlan(context: Context, userId: string, id: string, p
       if (counts.get(id)) throw refusal('plan_locked')
     }
     await updatePlan(work.db, plan)
-    if (plan.name !== before.name) await showRenaming(work, plan.providerId, id)
+    if (plan.name !== before.name) await insertRenamingNotices(work.db, plan.providerId, id)
   })
   return readPlan(context, userId, id)
 }

@@ -1,8 +1,3 @@
-import type { Db } from '../../repository/database/database'
-import type { Context } from '../context'
-import type { UserRow } from '../../repository/tables/accounts'
-import { notFound } from '../refusal'
-import { pageOf } from '../paging'
 import type { CustomerQuery, Page, PageQuery, Subscription, SubscriptionDetail } from '@dueday/api'
 import { listAttempts } from '../../repository/billing/attempts'
 import { findProviderOf } from '../../repository/billing/providers'
@@ -12,6 +7,11 @@ import {
   listSubscriptions,
   type SubscriptionFilter,
 } from '../../repository/billing/subscriptions'
+import type { Db } from '../../repository/database/database'
+import type { UserRow } from '../../repository/tables/accounts'
+import type { Context } from '../context'
+import { pageOf } from '../paging'
+import { notFound } from '../refusal'
 import { foldForSearch } from './customer-search'
 import { detailView, subscriptionView } from './views'
 

@@ -1,19 +1,20 @@
-import { v7 as newId } from 'uuid'
-import type { Context } from '../context'
-import type { UserRow } from '../../repository/tables/accounts'
-import { notFound } from '../refusal'
-import { gatewayOf } from './gateway'
-import { collectorOf } from './collector'
 import { isLive, openingStanding } from '@dueday/domain'
+import { v7 as newId } from 'uuid'
 import type { Authorisation } from '../../gateways/billing/billing-gateway'
-import { lockCheckout, markCompleted } from '../../repository/billing/checkouts'
-import { lockPlan } from '../../repository/billing/plans'
+import { findCheckout, markCompleted } from '../../repository/billing/checkouts'
+import { holdPlan } from '../../repository/billing/plans'
 import { lockSubscriptions } from '../../repository/billing/subscriptions'
+import type { UserRow } from '../../repository/tables/accounts'
 import type { PlanRow, SubscriptionRow } from '../../repository/tables/billing'
+import { transactAs } from '../accounts/users'
+import type { Context } from '../context'
+import { notFound } from '../refusal'
 import { startAttempt, type Errand } from './attempts'
-import { withChanges, type BillingChanges } from './changes'
+import { changesIn, type BillingChanges } from './changes'
 import { newSubscriptionTerms, type OpenCheckout } from './checkouts'
+import { collectorOf } from './collector'
 import { payerColumns } from './customer-search'
+import { gatewayOf } from './gateway'
 import type { Terms } from './offers'
 import { refusal } from './refusals'
 import { plannedReminders } from './reminders'
@@ -62,7 +63,7 @@ async function subscribe(
   card: Authorisation,
 ): Promise<Completion> {
   const { db, now } = changes.work
-  const plan = await lockPlan(db, checkout.planId)
+  const plan = await holdPlan(db, checkout.planId)
   if (!plan) throw notFound('checkout')
   const terms = await newSubscriptionTerms(db, checkout, plan, payer, now)
   if (terms.live) return { subscriptionId: terms.live.id }
@@ -90,6 +91,18 @@ async function replaceCard(
   }
 }
 
+async function complete(changes: BillingChanges, open: OpenCheckout, card: Authorisation) {
+  const { db, now } = changes.work
+  const checkout = await findCheckout(db, { secretHash: open.checkout.secretHash })
+  if (!checkout) throw notFound('checkout')
+  if (checkout.completedAt !== null) return undefined
+  const { subscriptionId, errand } = checkout.subscriptionId
+    ? await replaceCard(changes, checkout.subscriptionId, card)
+    : await subscribe(changes, open, card)
+  await markCompleted(db, checkout.id, subscriptionId, now)
+  return errand
+}
+
 /** Authorises the card, subscribes or replaces the old card, and runs the charge if one is due. */
 export async function completeCheckout(context: Context, open: OpenCheckout, cardToken: string) {
   const { plan, payer, externalSubCode } = open
@@ -99,16 +112,9 @@ export async function completeCheckout(context: Context, open: OpenCheckout, car
     cardToken,
     externalSubCode,
   })
-  const errand = await withChanges(context, async (changes) => {
-    const { db, now } = changes.work
-    const checkout = await lockCheckout(db, open.checkout.id)
-    if (!checkout) throw notFound('checkout')
-    if (checkout.completedAt !== null) return undefined
-    const completion = checkout.subscriptionId
-      ? await replaceCard(changes, checkout.subscriptionId, card)
-      : await subscribe(changes, open, card)
-    await markCompleted(db, checkout.id, completion.subscriptionId, now)
-    return completion.errand
-  })
+  // One payer's checkouts take turns, however many pages are submitted together.
+  const errand = await transactAs(context, payer.id, (work, current) =>
+    changesIn(work, (changes) => complete(changes, { ...open, payer: current }, card)),
+  )
   if (errand) await collectorOf(context).sendNow(errand)
 }

@@ -1,8 +1,8 @@
 import { randomInt } from 'node:crypto'
-import type { Db } from '../../repository/database/database'
 import { isLive, monthlyEquivalent } from '@dueday/domain'
-import type { SubscriptionRow, TotalRow } from '../../repository/tables/billing'
 import { addToTotals } from '../../repository/billing/totals'
+import type { Db } from '../../repository/database/database'
+import type { SubscriptionRow, TotalRow } from '../../repository/tables/billing'
 
 const LANES = 16
 

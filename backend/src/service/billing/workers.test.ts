@@ -4,8 +4,8 @@ import { collectionJob } from '../../jobs/collection'
 import { runUntilIdle } from '../../jobs/job'
 import { openPostgres } from '../../repository/database/postgres'
 import { onPostgres } from '../../testing/database'
-import { seedSubscribers } from '../../testing/subscribers'
 import { day, openStudio } from '../../testing/studio'
+import { seedSubscribers } from '../../testing/subscribers'
 
 const SUBSCRIBERS = 1200
 

@@ -57,11 +57,12 @@ const retryOrFail: Move<'declined'> = (from, { at, reason }) => {
 
 const noteReason: Move<'extraDeclined'> = (_, { reason }) => ({ failureReason: reason })
 
-const cancel: Move<'cancelled'> = ({ endedAt }, { at }) => ({
-  state: 'cancelled',
-  nextChargeAt: null,
-  endedAt: endedAt ?? at,
-})
+/** What cancelling sets, which is the same from every state. */
+export function cancellation(endedAt: number) {
+  return { state: 'cancelled', nextChargeAt: null, endedAt } as const
+}
+
+const cancel: Move<'cancelled'> = ({ endedAt }, { at }) => cancellation(endedAt ?? at)
 
 const MOVES: Record<SubscriptionState, { [Kind in keyof Events]: Move<Kind> }> = {
   trialing: { paid: renew, declined: retryOrFail, extraDeclined: stay, cancelled: cancel },

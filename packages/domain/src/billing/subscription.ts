@@ -15,9 +15,7 @@ export const SUBSCRIPTION_STATES = [
 ] as const
 export type SubscriptionState = (typeof SUBSCRIPTION_STATES)[number]
 
-/** The states in which a subscription is still billed. */
-export const LIVE_STATES = ['trialing', 'active', 'past_due'] as const
-
+/** Whether it is still billed. */
 export function isLive(state: SubscriptionState): boolean {
   return state !== 'cancelled' && state !== 'failed'
 }
