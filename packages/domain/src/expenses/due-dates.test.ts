@@ -47,6 +47,15 @@ it.each([
   expect(nextDue(changed(paid, today, { startDate: '2027-06-05' }), today).date).toBe('2027-07-05')
 })
 
+it('never pairs an amount that arrives late with a currency chosen after it', () => {
+  const inYen = changed(added('2027-05-20'), '2027-06-10', { currency: 'JPY' })
+  const merged = changed(inYen, '2027-05-25', { amountMinor: 7 })
+  expect(openDueDates(merged, '2027-06-10', 2)).toMatchObject([
+    { amountMinor: 7, currency: 'USD' },
+    { amountMinor: 1000, currency: 'JPY' },
+  ])
+})
+
 describe('any bill', () => {
   const RUNS = { seed: 1, numRuns: 300 }
 

@@ -9,7 +9,7 @@ import {
   type ExpenseFields,
   type PaymentState,
 } from './expense'
-import { valueOn, withTerm, type Stamp, type Terms } from './terms'
+import { knownAt, valueOn, withTerm, type Stamp, type Terms } from './terms'
 
 export interface DueDateEdit {
   dueDate: CalendarDate
@@ -85,13 +85,15 @@ function changeFields(
   { at, on }: Stamp,
   correction: boolean,
 ): Expense {
-  const changes = withPairedFields(expense, fields)
+  const { terms } = expense
+  // Half a price that arrives late goes with the other half of its own time.
+  const seen = { ...expense, terms: { ...terms, price: knownAt(terms.price, at) } }
+  const changes = withPairedFields(seen, fields)
   const values = datedValues({ ...currentFields(expense, on), ...changes })
   const from = correction ? FIRST_DATE : on
-  const dated = <Value>(terms: Terms<Value>, value: Value, given: unknown) =>
-    given === undefined ? terms : withTerm(terms, { from, at, value })
+  const dated = <Value>(before: Terms<Value>, value: Value, given: unknown) =>
+    given === undefined ? before : withTerm(before, { from, at, value })
 
-  const { terms } = expense
   const changed: Expense = {
     ...expense,
     stamps: { ...expense.stamps },
@@ -115,7 +117,7 @@ function changeFields(
 function markDates(expense: Expense, dates: DueDateEdit[], { at, on }: Stamp): Expense {
   const marks = { ...expense.marks }
   const corrections = { ...expense.corrections }
-  const pricesKnownThen = expense.terms.price.filter((term, index) => index === 0 || term.at <= at)
+  const pricesKnownThen = knownAt(expense.terms.price, at)
 
   for (const { dueDate, state, amountMinor } of dates) {
     const price = valueOn(pricesKnownThen, dueDate)

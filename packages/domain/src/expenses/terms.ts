@@ -41,6 +41,11 @@ export function changeAfter(terms: Terms<unknown>, date: CalendarDate): Calendar
   return terms[begunBy(terms, date)]?.from
 }
 
+/** The terms as someone who made an edit at that instant could have known them. */
+export function knownAt<Value>(terms: Terms<Value>, at: number): Terms<Value> {
+  return terms.filter((term, index) => index === 0 || term.at <= at)
+}
+
 /**
  * A term overrides every earlier-stamped one from its own date on, so any order of arrival gives
  * the same list. On equal stamps the later arrival wins.
