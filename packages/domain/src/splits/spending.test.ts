@@ -57,3 +57,13 @@ describe('a member’s side', () => {
     expect(splitCommitment(split, 'a', today)).toBeNull()
   })
 })
+
+it('does not call a share overdue that was paid before its date moved', () => {
+  const rent = story()
+    .equally('first')
+    .pay('first', '2027-02-01')
+    .change({ startDate: '2027-02-05' })
+  const nextOn = (today) => splitCommitment(rent.split, 'first', today).next.date
+  expect(rent.on('2027-02-10').balances()).toEqual({})
+  expect(nextOn('2027-02-10')).toBe('2027-03-05')
+})

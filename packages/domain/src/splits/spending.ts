@@ -3,6 +3,7 @@ import type { Money } from '@dueday/money'
 import { dueAlert, type AlertWindow, type PlannedAlert } from '../alerts'
 import { datesOf } from '../date-order'
 import type { Commitment, Entry } from '../entries'
+import { balancesOf } from './balances'
 import { billFields, billPrice } from './bill'
 import { excusedSeats, linesOf } from './lines'
 import { periodsFrom, periodsIn, type Period } from './periods'
@@ -89,6 +90,15 @@ function* openShares(split: SplitFacts, userId: string, from: CalendarDate, toda
   }
 }
 
+/** A past share that a credit makes up for is not overdue, or it would be paid a second time. */
+function nextShare(split: SplitFacts, userId: string, today: CalendarDate): Entry | null {
+  const firstFrom = (from: CalendarDate) =>
+    openShares(split, userId, from, today).next().value ?? null
+  const first = firstFrom(FIRST_DATE)
+  const isCovered = first && first.date < today && !balancesOf(split, today).get(userId)?.lateSince
+  return isCovered ? firstFrom(today) : first
+}
+
 /** A member's share as it stands. After leaving it is listed only while something is owed. */
 export function splitCommitment(
   split: SplitFacts,
@@ -96,7 +106,7 @@ export function splitCommitment(
   today: CalendarDate,
 ): Commitment | null {
   const { seat } = memberOf(split, userId)
-  const next = openShares(split, userId, FIRST_DATE, today).next().value ?? null
+  const next = nextShare(split, userId, today)
   const arrangement = currentArrangement(split)
   const price = billPrice(split.bill)
   const share = seat && arrangement && divide(arrangement, price).get(seat.id)
