@@ -19,6 +19,8 @@ interface Payable extends Money {
 export interface Entry extends Payable {
   date: CalendarDate
   state: PaymentState
+  /** It fell before the bill was added, so it shows as paid but no payment was recorded. */
+  isHistory?: boolean
 }
 
 /** A payable as it stands today, at its current price. */

@@ -7,7 +7,7 @@ export type BudgetRow = Omit<Budget, 'categoryLimits'> & { categoryLimits: strin
 export interface BudgetWatchRow {
   userId: string
   wakeAt: number | null
-  /** The month of an alert that waits for the next day, which may be in another month. */
+  /** The month to look at again besides the present one: that of the last look, or of a waiting alert. */
   heldMonth: CalendarMonth | null
 }
 

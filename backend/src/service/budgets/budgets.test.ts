@@ -160,3 +160,20 @@ test('a removed budget leaves no earlier one in its place, and later ones stay',
   const { changes } = await owner.post('/sync', { cursor, sentAt: 0, edits: [] })
   expect(changes.budget.removed.sort()).toEqual([budget.id, december.id].sort())
 })
+
+test('dates from before a bill was added are no recorded payments', async () => {
+  const { server, owner, add, titles } = await budgeted()
+  await add(2_100_000, { startDate: '2027-01-01' })
+  await server.moveClock('2027-01-20T12:00:00Z')
+  expect(await owner.get(JANUARY)).toMatchObject({ paidMinor: 2_100_000 })
+  expect(await titles()).toEqual(['January is over budget'])
+})
+
+test('a bill that pays itself on the last day can use the month up', async () => {
+  const { server, add, alerts } = await budgeted()
+  await add(2_000_000, { autoPay: true })
+  await server.moveClock('2027-02-10T12:00:00Z')
+  expect(await alerts()).toMatchObject([
+    { message: 'budgetSpent', params: { month: '2027-01' }, sentAt: '2027-02-01T00:00:00.000Z' },
+  ])
+})

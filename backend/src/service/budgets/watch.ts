@@ -1,6 +1,6 @@
 import type { RecordKind } from '@dueday/api'
 import { addDays, localDate, monthOf, monthRange, type CalendarMonth } from '@dueday/dates'
-import { alertSlot, budgetAlerts, budgetFor, spendingIn, type Alert } from '@dueday/domain'
+import { alertSlot, budgetAlerts, budgetFor, entriesIn, type Alert } from '@dueday/domain'
 import {
   claimWokenWatches,
   findAlerted,
@@ -50,15 +50,16 @@ async function checkUser(work: Work, user: Watched): Promise<BudgetWatchRow> {
   const today = localDate(work.now, user.timeZone)
   const thisMonth = monthOf(today)
   let heldMonth: CalendarMonth | null = null
+  // The month that has just ended is looked at once more, as its last day may have paid itself.
   for (const month of new Set([user.heldMonth ?? thisMonth, thisMonth])) {
     const budget = budgetFor(budgets, month)
     if (!budget) continue
-    const alerts = budgetAlerts(budget, month, spendingIn(data, month, budget.currency, today))
-    if (await raiseOrHold(work, user, alerts)) heldMonth = month
+    const alerts = budgetAlerts(budget, month, entriesIn(data, monthRange(month), today))
+    if (await raiseOrHold(work, user, alerts)) heldMonth ??= month
   }
   const quietThrough = heldMonth ? today : monthRange(thisMonth).through
   const wakeAt = instantAt(addDays(quietThrough, 1), 0, user.timeZone)
-  return { userId: user.id, wakeAt, heldMonth }
+  return { userId: user.id, wakeAt, heldMonth: heldMonth ?? thisMonth }
 }
 
 /** Holds the woken users' spending against their limits, and sets when to look again. */

@@ -1,14 +1,13 @@
 import type { CalendarMonth } from '@dueday/dates'
 import type { Alert } from '../alerts'
-import { isOverLimit, limitUses, type Budget, type MonthSpending } from './budget'
+import type { Entry } from '../entries'
+import { isOverLimit, limitUses, spendingOf, type Budget } from './budget'
 
 /** The alerts that a month has earned so far. The two of one limit share a slot, earlier first. */
-export function budgetAlerts(
-  budget: Budget,
-  month: CalendarMonth,
-  spending: MonthSpending,
-): Alert[] {
-  return limitUses(budget, spending).flatMap((use) => {
+export function budgetAlerts(budget: Budget, month: CalendarMonth, entries: Entry[]): Alert[] {
+  const tracked = entries.filter(({ isHistory }) => !isHistory)
+  const recorded = spendingOf(tracked, budget.currency).byScope
+  return limitUses(budget, spendingOf(entries, budget.currency)).flatMap((use) => {
     const { scope, ...amounts } = use
     const item = `${month}:${scope}`
     const alert = (stage: 'Exceeded' | 'Spent'): Alert => ({
@@ -22,7 +21,7 @@ export function budgetAlerts(
     })
     return [
       ...(isOverLimit(use) ? [alert('Exceeded')] : []),
-      ...(use.paidMinor >= use.limitMinor ? [alert('Spent')] : []),
+      ...(recorded[scope].paidMinor >= use.limitMinor ? [alert('Spent')] : []),
     ]
   })
 }

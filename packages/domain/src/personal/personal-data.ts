@@ -45,6 +45,7 @@ function expenseEntry(expense: Expense, due: DueDate, split: SplitView | undefin
     automatic: valueOn(expense.terms.autoPay, date),
     date,
     state,
+    isHistory: due.settledBy === 'history',
   }
 }
 
