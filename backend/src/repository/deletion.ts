@@ -1,4 +1,5 @@
 import type { RecordKind } from '@dueday/api'
+import { sql } from 'kysely'
 import type { Db } from './database/database'
 import { isOneOf } from './database/dialect'
 import type { UserRow } from './tables/accounts'
@@ -36,13 +37,21 @@ export function findAlertsAbout(db: Db, refIds: readonly string[]) {
     .execute()
 }
 
-export function findAlertsIn(db: Db, userIds: readonly string[], refIds: readonly string[]) {
-  return db
+const selectAlerts = (db: Db, refIds: readonly string[]) =>
+  db
     .selectFrom('notifications')
     .select(['id', 'userId', 'refId', 'params'])
-    .where(isOneOf(db, 'userId', userIds))
     .where(isOneOf(db, 'refId', refIds))
+
+export function findAlertsIn(db: Db, userIds: readonly string[], refIds: readonly string[]) {
+  return selectAlerts(db, refIds)
+    .where(isOneOf(db, 'userId', userIds))
     .execute()
+}
+
+/** From everybody's inbox. The topic is a literal, or the index on it would not be used. */
+export function findSplitAlerts(db: Db, splitIds: readonly string[]) {
+  return selectAlerts(db, splitIds).where('topic', '=', sql.lit('split')).execute()
 }
 
 export async function deleteAlerts(db: Db, ids: readonly string[]): Promise<void> {

@@ -12,36 +12,39 @@ async function read(query: Query): Promise<Split[]> {
 
 const lock = (db: Db, query: Query) => read(query.modifyEnd(rowLock(db, 'splits')))
 
-const ofUser = (db: Db, userId: string) =>
-  selectRecords(db).where(
-    'id',
-    'in',
-    db.selectFrom('splitUsers').select('splitId').where('userId', '=', userId),
-  )
+const idsOfUser = (db: Db, userId: string) =>
+  db.selectFrom('splitUsers').select('splitId').where('userId', '=', userId)
+
+const idsInviting = (db: Db, email: string) =>
+  db.selectFrom('splitInvitations').select('splitId').where('email', '=', email)
 
 export const findSplits = (db: Db, ids: readonly string[]) =>
   read(selectRecords(db).where(isOneOf(db, 'id', ids)))
 
-export const findSplitsOf = (db: Db, userId: string, afterId = '') =>
-  read(ofUser(db, userId).where('id', '>', afterId))
+export const findSplitsOf = (db: Db, userId: string) =>
+  read(selectRecords(db).where('id', 'in', idsOfUser(db, userId)))
 
-export const lockSplitsOf = (db: Db, userId: string) => lock(db, ofUser(db, userId))
+export function listSplitsOf(db: Db, userId: string, afterId: string, limit: number) {
+  const page = idsOfUser(db, userId).where('splitId', '>', afterId).orderBy('splitId').limit(limit)
+  return read(selectRecords(db).where('id', 'in', page))
+}
 
-/** Reads every split, since no index holds closed invitations. It may return a few too many. */
+export const lockSplitsOf = (db: Db, userId: string) =>
+  lock(db, selectRecords(db).where('id', 'in', idsOfUser(db, userId)))
+
+export const lockSplitsInviting = (db: Db, email: string) =>
+  lock(db, selectRecords(db).where('id', 'in', idsInviting(db, email)))
+
+/** One statement, so that the rows are locked in order. */
 export function lockSplitsNaming(db: Db, { id, email }: { id: string; email: string }) {
-  const naming = selectRecords(db).where((row) =>
-    row.or([id, email].map((text) => row('record', 'like', `%"${text}"%`))),
+  return lock(
+    db,
+    selectRecords(db).where('id', 'in', idsOfUser(db, id).union(idsInviting(db, email))),
   )
-  return lock(db, naming)
 }
 
 export async function lockSplit(db: Db, by: 'id' | 'expenseId', value: string) {
   return (await lock(db, selectRecords(db).where(by, '=', value))).at(0)
-}
-
-export function lockSplitsInviting(db: Db, email: string) {
-  const waiting = db.selectFrom('splitInvitations').select('splitId').where('email', '=', email)
-  return lock(db, selectRecords(db).where('id', 'in', waiting))
 }
 
 export async function upsertSplit(db: Db, split: Split): Promise<void> {
@@ -53,13 +56,16 @@ export async function upsertSplit(db: Db, split: Split): Promise<void> {
       conflict.column('id').doUpdateSet((row) => ({ record: row.ref('excluded.record') })),
     )
     .execute()
+}
 
-  const waiting = split.seats.filter(({ state, userId }) => state === 'invited' && !userId)
-  await db.deleteFrom('splitInvitations').where('splitId', '=', id).execute()
+/** Lists the split under each address in it that has no account there. */
+export async function replaceInvitations(db: Db, { id: splitId, seats }: Split): Promise<void> {
+  const emails = new Set(seats.flatMap(({ email, userId }) => (email && !userId ? email : [])))
+  await db.deleteFrom('splitInvitations').where('splitId', '=', splitId).execute()
   await insertMany(
     db,
     'splitInvitations',
-    waiting.map(({ email }) => ({ splitId: id, email })),
+    [...emails].map((email) => ({ splitId, email })),
   )
 }
 

@@ -20,6 +20,6 @@ export interface SplitUserRow {
 export interface SplitTables {
   splits: SplitRow
   splitUsers: SplitUserRow
-  /** Invitations that wait for someone to verify their address. */
+  /** Invitations that reached no account: open ones wait for one, and any must go with its data. */
   splitInvitations: { splitId: string; email: string }
 }

@@ -2,21 +2,17 @@ import type { Alert } from '@dueday/domain'
 import { deleteAlerts, findAlertsAbout, findAlertsIn } from '../../repository/deletion'
 import type { Work } from '../work'
 
-/** Takes the alerts about these records that name a deleted user out of other people's inboxes. */
-export async function forgetAlerts(
-  work: Work,
-  refIds: readonly string[],
-  namesUser: (params: Alert['params'], refId: string) => boolean = () => true,
-): Promise<void> {
-  if (refIds.length === 0) return
-  const alerts = (await findAlertsAbout(work.db, refIds)).filter(({ params, refId }) =>
-    namesUser(JSON.parse(params), refId),
-  )
+/** Takes alerts out of their inboxes, on the phones too. */
+export async function removeAlerts(work: Work, alerts: { id: string; userId: string }[]) {
   await deleteAlerts(
     work.db,
     alerts.map(({ id }) => id),
   )
   for (const { userId, id } of alerts) work.changed(userId, 'notification', id)
+}
+
+export async function forgetAlerts(work: Work, refIds: readonly string[]): Promise<void> {
+  if (refIds.length > 0) await removeAlerts(work, await findAlertsAbout(work.db, refIds))
 }
 
 /** Takes the alerts about these records that name a deleted user out of these users' inboxes. */
@@ -26,13 +22,9 @@ export async function forgetAlertsIn(
   refIds: readonly string[],
   namesUser: (params: Alert['params'], refId: string) => boolean = () => true,
 ): Promise<void> {
-  if (userIds.length === 0 || refIds.length === 0) return
-  const alerts = (await findAlertsIn(work.db, userIds, refIds)).filter(({ params, refId }) =>
-    namesUser(JSON.parse(params), refId),
+  const alerts = await findAlertsIn(work.db, userIds, refIds)
+  await removeAlerts(
+    work,
+    alerts.filter(({ params, refId }) => namesUser(JSON.parse(params), refId)),
   )
-  await deleteAlerts(
-    work.db,
-    alerts.map(({ id }) => id),
-  )
-  for (const { userId, id } of alerts) work.changed(userId, 'notification', id)
 }

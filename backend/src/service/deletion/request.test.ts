@@ -84,9 +84,12 @@ it('leaves no trace of an owner, member, payer and provider but the settlements'
   for (const member of [leaver, flatmate]) await member.post(`${joined.url}/accept`)
   await friend.put(`${own.url}/payments/${DUE}`, { paid: true })
   await leaver.put(`${joined.url}/payments/${DUE}`, { paid: true })
+  await leaver.delete((await shareBill(leaver, flatmate)).billUrl)
+  const gone = await shareBill(flatmate, leaver)
+  await leaver.post(`${gone.url}/accept`)
+  await flatmate.delete(gone.billUrl)
   await leaver.patch('/me', { displayName: 'Leaver After', pushToken: 'leaver-token' })
   await leaver.post(`${(await shareBill(flatmate, leaver)).url}/decline`)
-  await leaver.delete((await shareBill(leaver, flatmate)).billUrl)
 
   const checkout = await leaver.post('/checkouts', { planId: studio.plan.id })
   await studio.postCard(checkout.url, CARDS.approving)

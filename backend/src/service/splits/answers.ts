@@ -30,7 +30,7 @@ function answeringSeat(split: Split, userId: string, token: string | undefined):
     throw conflict('already_in_split', 'You are in this split already')
   }
   const seat = linked ?? own
-  if (!seat) throw notFound('invitation')
+  if (!seat) throw notFound('split')
   return seat
 }
 
@@ -41,8 +41,9 @@ export async function showInvitation(
   token?: string,
 ): Promise<Invitation> {
   const [split] = await findSplits(context.db, [id])
-  const seat = split && answeringSeat(split, userId, token)
-  if (!split || seat?.state !== 'invited') throw notFound('invitation')
+  if (!split) throw notFound('split')
+  const seat = answeringSeat(split, userId, token)
+  if (seat.state !== 'invited') throw notFound('invitation')
   const today = splitToday(split, context.clock.now())
   const owner = seatById(split, OWNER_SEAT)
   const roster = rosterOf(split)

@@ -5,12 +5,13 @@ import {
   personName,
   reach,
   withSeat,
+  type Alert,
   type Split,
 } from '@dueday/domain'
-import { listSyncedIds } from '../../repository/deletion'
+import { findSplitAlerts, listSyncedIds } from '../../repository/deletion'
 import { deleteSplit, lockSplitsNaming } from '../../repository/splits'
 import type { UserRow } from '../../repository/tables/accounts'
-import { forgetAlerts } from '../deletion/forget-alerts'
+import { removeAlerts } from '../deletion/forget-alerts'
 import type { Work } from '../work'
 import { splitToday } from './access'
 import { saveSplit } from './save'
@@ -22,16 +23,20 @@ function withInvitationsOf(user: UserRow, split: Split): Split {
 }
 
 /** Alerts hold names as they were then, so one stays only if it names somebody who remains. */
+function mayName(user: UserRow, split: Split | undefined, { person }: Alert['params']): boolean {
+  // Nothing is left to say who was who in a split that is gone, and its alerts open nothing.
+  if (!split || split.ownerId === user.id) return true
+  const others = split.seats.filter(({ userId }) => userId !== user.id)
+  return !!person && !others.some((seat) => person === personName(seat) || person === seat.email)
+}
+
 async function forgetSplitAlerts(work: Work, user: UserRow, splits: Split[]) {
   const byId = new Map(splits.map((split) => [split.id, split]))
   const ids = [...byId.keys(), ...(await listSyncedIds(work.db, user.id, 'split'))]
-  await forgetAlerts(work, ids, ({ owner, person }, id) => {
-    const split = byId.get(id)
-    if (!split) return [owner, person].some((n) => n === user.displayName || n === user.email)
-    if (split.ownerId === user.id) return true
-    const others = split.seats.filter(({ userId }) => userId !== user.id)
-    return !!person && !others.some((seat) => person === personName(seat) || person === seat.email)
-  })
+  const naming = (await findSplitAlerts(work.db, ids)).filter(({ refId, params }) =>
+    mayName(user, byId.get(refId), JSON.parse(params)),
+  )
+  await removeAlerts(work, naming)
 }
 
 /** Deletes the user's own splits, and takes them out of other people's. */

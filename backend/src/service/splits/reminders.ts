@@ -36,13 +36,18 @@ function rowFor(
 /** Lists the split under each of its users, with the time of their next reminder. */
 export async function indexUsers({ db, now }: Work, split: Split, userIds: string[]) {
   const previous = new Map((await findSplitUsers(db, split.id)).map((row) => [row.userId, row]))
-  // An alert that is only waiting for the job is not put off by the change.
-  const idle = userIds.filter((id) => (previous.get(id)?.wakeAt ?? Infinity) > now)
+  // An alert that is only waiting for the job is not put off by the change. Its row is written all
+  // the same, so that a job which is reading the old split at this moment looks again.
+  const waiting = userIds.flatMap((id) => {
+    const row = previous.get(id)
+    return row && row.wakeAt !== null && row.wakeAt <= now ? row : []
+  })
+  const idle = userIds.filter((id) => !waiting.some(({ userId }) => userId === id))
   const rows = (await findUsers(db, idle)).map((user) => {
     const remindFrom = nextReminderDay(now, user)
     return rowFor(split, { ...user, userId: user.id, remindFrom }, now, addDays(remindFrom, -1))
   })
-  await upsertSplitUsers(db, rows)
+  await upsertSplitUsers(db, [...rows, ...waiting])
   await deleteSplitUsers(
     db,
     split.id,

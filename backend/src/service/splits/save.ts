@@ -1,10 +1,10 @@
 import { newsOf, type Split } from '@dueday/domain'
-import { upsertSplit } from '../../repository/splits'
+import { replaceInvitations, upsertSplit } from '../../repository/splits'
 import type { Work } from '../work'
 import { splitToday } from './access'
 import { indexUsers } from './reminders'
 
-export const userIdsIn = (...splits: Split[]) => [
+const userIdsIn = (...splits: Split[]) => [
   ...new Set(splits.flatMap(({ seats }) => seats.flatMap(({ userId }) => userId ?? []))),
 ]
 
@@ -12,6 +12,7 @@ export const userIdsIn = (...splits: Split[]) => [
 export async function storeSplit(work: Work, before: Split, after: Split): Promise<void> {
   if (after === before) return
   await upsertSplit(work.db, after)
+  if (after.seats !== before.seats) await replaceInvitations(work.db, after)
   await indexUsers(work, after, userIdsIn(after))
   for (const userId of userIdsIn(before, after)) work.changed(userId, 'split', after.id)
 }

@@ -146,3 +146,21 @@ describe('when things change', () => {
     expect((await owner.get(url)).members[1].displayName).toBe('Flatmate')
   })
 })
+
+it('fills each page of splits, passing by those that are over', async () => {
+  const { owner, id } = await sharedRent()
+  const running = [id]
+  for (const ends of [true, true, true, false, true, false]) {
+    const bill = await owner.post('/expenses', monthlyBill())
+    const split = await owner.post('/splits', { expenseId: bill.id, ...equally('first') })
+    if (ends) await owner.delete(`/splits/${split.id}`)
+    else running.push(split.id)
+  }
+  const first = await owner.get('/splits?limit=2')
+  const second = await owner.get(`/splits?limit=2&cursor=${first.nextCursor}`)
+  expect([first, second].map(({ items }) => items.map((split) => split.id))).toEqual([
+    running.slice(0, 2),
+    running.slice(2),
+  ])
+  expect(second.nextCursor).toBeNull()
+})

@@ -4,6 +4,7 @@ import {
   type NewSplit,
   type PageQuery,
   type SplitChange,
+  type SplitSummary,
 } from '@dueday/api'
 import {
   arrange,
@@ -19,7 +20,7 @@ import {
 import { en } from '@dueday/i18n'
 import { v7 as newId } from 'uuid'
 import { lockExpense } from '../../repository/expenses'
-import { findSplits, findSplitsOf, lockSplit } from '../../repository/splits'
+import { findSplits, listSplitsOf, lockSplit } from '../../repository/splits'
 import { transactAs } from '../accounts/users'
 import type { Context } from '../context'
 import { pageOf } from '../paging'
@@ -35,13 +36,25 @@ import { viewsFor } from './views'
 
 /** Seats are kept for their history, so a split's record would otherwise grow without end. */
 const MAX_SEATS = 1000
+const MOST_READ_AT_ONCE = 101
 
 export async function listSplits(context: Context, userId: string, { limit, cursor }: PageQuery) {
   const now = context.clock.now()
-  const views = viewsFor(context, await findSplitsOf(context.db, userId, cursor), userId)
-  const current = views.filter((view) => concernsUser(view, userId, splitToday(view, now)))
-  const { items, nextCursor } = pageOf(current, limit, ({ id }) => id)
-  return { items: items.map((view) => toSummary(view, splitToday(view, now))), nextCursor }
+  const current: SplitSummary[] = []
+  // Splits that are over and settled are passed by, so one reading may not fill the page.
+  const readAtOnce = Math.min(limit + 1, MOST_READ_AT_ONCE)
+  let afterId = cursor ?? ''
+  while (current.length <= limit) {
+    const splits = await listSplitsOf(context.db, userId, afterId, readAtOnce)
+    for (const view of viewsFor(context, splits, userId)) {
+      const today = splitToday(view, now)
+      if (concernsUser(view, userId, today)) current.push(toSummary(view, today))
+    }
+    const last = splits[readAtOnce - 1]
+    if (!last) break
+    afterId = last.id
+  }
+  return pageOf(current, limit, ({ id }) => id)
 }
 
 export async function showSplit(context: Context, userId: string, id: string) {
