@@ -41,14 +41,16 @@ export function invalid(fields: Record<string, string>): Refusal {
 }
 
 const MAX_REPORTED_FIELDS = 50
+// Paths and messages can quote the input, as with a map's unknown keys.
+const clip = (text: string) => (text.length > 200 ? `${text.slice(0, 200)}…` : text)
 
 /** The first message for each field, from a schema's issues. */
 export function invalidInput(issues: { path: PropertyKey[]; message: string }[]): Refusal {
   const reported = issues.slice(0, MAX_REPORTED_FIELDS)
   const fields = new Map<string, string>()
   for (const { path, message } of reported) {
-    const field = path.join('.') || 'body'
-    if (!fields.has(field)) fields.set(field, message)
+    const field = clip(path.join('.')) || 'body'
+    if (!fields.has(field)) fields.set(field, clip(message))
   }
   return invalid(Object.fromEntries(fields))
 }

@@ -5,6 +5,7 @@ import { databaseRefusal } from '../service/health'
 import { invalidInput, notFound, Refusal, type RefusalKind } from '../service/refusal'
 
 const RETRY_AFTER_MS = 5000
+const UNREADABLE_PATH = ['FST_ERR_BAD_URL', 'FST_ERR_MAX_PARAM_LENGTH']
 
 const STATUS: Record<RefusalKind, number> = {
   unauthenticated: 401,
@@ -28,6 +29,8 @@ function asRefusal(error: FastifyError): Refusal | undefined {
       error.validationContext === 'params' && /id$/i.test(issues[0]?.path[0] ?? '')
     return namesNothing ? notFound('record') : invalidInput(issues)
   }
+  // Fastify's message would repeat the whole address.
+  if (UNREADABLE_PATH.includes(error.code)) return notFound('record')
   if (error.statusCode === 413) return new Refusal('too_large', 'too_large', error.message)
   return undefined
 }

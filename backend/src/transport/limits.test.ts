@@ -50,3 +50,27 @@ test.each([
     expect((await logIn(PASSWORD, '127.0.0.3')).statusCode).toBe(status)
   },
 )
+
+test('a refusal does not send a long input back', async () => {
+  const owner = await (await startServer()).signUp()
+  const long = 'x'.repeat(5000)
+  const budget = { totalLimitMinor: 1, categoryLimits: { [long]: 1 } }
+  const answers = [
+    await owner.send('GET', `/expenses/${long}`),
+    await owner.send('GET', `/expenses/%E0${long}`),
+    await owner.send('PUT', '/budgets/2027-01', budget),
+  ]
+  expect(answers.map(({ status }) => status)).toEqual([404, 404, 422])
+  expect(JSON.stringify(answers).length).toBeLessThan(1000)
+})
+
+test('a refusal for too many tries says when to come back, and is not cached', async () => {
+  const { api } = await startServer(undefined, { rateLimited: true })
+  const ask = () =>
+    api.inject({ method: 'POST', url: '/auth/code', payload: { email: 'a@b.test' } })
+  for (let count = 0; count < 6; count += 1) await ask()
+  expect(await ask()).toMatchObject({
+    statusCode: 429,
+    headers: { 'retry-after': '3600', 'cache-control': 'no-store' },
+  })
+})

@@ -1,11 +1,12 @@
 import cors from '@fastify/cors'
-import Fastify, { LogController, type FastifyBaseLogger } from 'fastify'
+import Fastify, { LogController, type FastifyBaseLogger, type onRequestHookHandler } from 'fastify'
 import { validatorCompiler, type ZodTypeProvider } from 'fastify-type-provider-zod'
 import type { Context } from '../service/context'
 import { notFound } from '../service/refusal'
 import type { Api, Routes } from './api'
 import { requireSessions } from './authentication'
 import { answerErrors } from './errors'
+import { answerUnreadable } from './unreadable-requests'
 
 const MAX_JSON_BYTES = 1024 * 1024
 // Fastify would wait for ever for a body. This lets a 10 MB file through at 300 kbit/s.
@@ -20,6 +21,12 @@ function acceptEmptyJsonBodies(api: Api): void {
   )
 }
 
+/** A phone's HTTP cache would otherwise keep answers on disk after its user has signed out. */
+const keepOutOfCaches: onRequestHookHandler = (_request, reply, done) => {
+  reply.header('cache-control', 'no-store')
+  done()
+}
+
 /** The API is not yet started, so that a caller can add to it. */
 export function createApi(context: Context, routes: Routes[], trustProxy?: string[]): Api {
   const loggerInstance: FastifyBaseLogger = context.log
@@ -31,6 +38,7 @@ export function createApi(context: Context, routes: Routes[], trustProxy?: strin
     bodyLimit: MAX_JSON_BYTES,
     requestTimeout: RECEIVE_WITHIN_MS,
     trustProxy,
+    clientErrorHandler: answerUnreadable,
     frameworkErrors: answerError,
   }).withTypeProvider<ZodTypeProvider>()
 
@@ -44,6 +52,7 @@ export function createApi(context: Context, routes: Routes[], trustProxy?: strin
   // Sessions are bearer tokens, not cookies, so another origin's page gains nothing by calling.
   void api.register(cors, { methods: ['GET', 'POST', 'PUT', 'PATCH', 'DELETE'], maxAge: 7200 })
   void api.register(async (guarded: Api) => {
+    guarded.addHook('onRequest', keepOutOfCaches)
     requireSessions(guarded, context)
     for (const add of routes) await guarded.register(async (scope: Api) => add(scope, context))
   })
