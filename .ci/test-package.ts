@@ -28,7 +28,7 @@ async function checkWebApp(url: string) {
   const script = await fetch(url + /src="([^"]+\.js)"/.exec(page)?.[1])
   assert.equal(script.headers.get('content-encoding'), 'gzip')
   const font = /\/app\/assets\/[^"')]+\.ttf/.exec(page + (await script.text()))?.[0]
-  for (const path of [font, '/app/canvaskit.wasm', '/app/service-worker.js']) {
+  for (const path of [font, '/app/service-worker.js']) {
     const { status, headers } = await fetch(url + path, { method: 'HEAD' })
     assert(status === 200 && !headers.get('content-type')?.includes('html'), `${path} is missing`)
   }

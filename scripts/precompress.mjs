@@ -4,7 +4,7 @@ import { join } from 'node:path'
 import { promisify } from 'node:util'
 import { brotliCompress, constants, gzip } from 'node:zlib'
 
-const COMPRESSIBLE = /\.(?:js|css|ttf|wasm|ico)$/
+const COMPRESSIBLE = /\.(?:js|css|ttf|ico)$/
 
 // The highest quality would add most of a minute to every build.
 const BROTLI = { params: { [constants.BROTLI_PARAM_QUALITY]: 9 } }
