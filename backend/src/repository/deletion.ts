@@ -28,15 +28,6 @@ export async function listSyncedIds(db: Db, userId: string, kind: RecordKind): P
   return rows.map(({ recordId }) => recordId)
 }
 
-/** From everybody's inbox. */
-export function findAlertsAbout(db: Db, refIds: readonly string[]) {
-  return db
-    .selectFrom('notifications')
-    .select(['id', 'userId', 'refId', 'params'])
-    .where(isOneOf(db, 'refId', refIds))
-    .execute()
-}
-
 const selectAlerts = (db: Db, refIds: readonly string[]) =>
   db
     .selectFrom('notifications')

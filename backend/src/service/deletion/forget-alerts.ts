@@ -1,5 +1,5 @@
 import type { Alert } from '@dueday/domain'
-import { deleteAlerts, findAlertsAbout, findAlertsIn } from '../../repository/deletion'
+import { deleteAlerts, findAlertsIn } from '../../repository/deletion'
 import type { Work } from '../work'
 
 /** Takes alerts out of their inboxes, on the phones too. */
@@ -9,10 +9,6 @@ export async function removeAlerts(work: Work, alerts: { id: string; userId: str
     alerts.map(({ id }) => id),
   )
   for (const { userId, id } of alerts) work.changed(userId, 'notification', id)
-}
-
-export async function forgetAlerts(work: Work, refIds: readonly string[]): Promise<void> {
-  if (refIds.length > 0) await removeAlerts(work, await findAlertsAbout(work.db, refIds))
 }
 
 /** Takes the alerts about these records that name a deleted user out of these users' inboxes. */
