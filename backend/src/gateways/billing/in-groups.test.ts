@@ -1,4 +1,4 @@
-import { expect, it } from 'vitest'
+import { expect, it, vi } from 'vitest'
 import { inGroups } from './in-groups'
 
 it('writes calls of one moment together, and gives each its own result', async () => {
@@ -24,4 +24,11 @@ it('fails only the call that cannot be written', async () => {
     4,
     5,
   ])
+})
+
+it('fails a whole group at once while the database is away', async () => {
+  const tryWrite = vi.fn().mockRejectedValue(Object.assign(new Error(), { code: 'SQLITE_FULL' }))
+  const outcomes = await Promise.allSettled([1, 2, 3].map(inGroups(tryWrite)))
+  expect(outcomes.map(({ status }) => status)).toEqual(['rejected', 'rejected', 'rejected'])
+  expect(tryWrite).toHaveBeenCalledOnce()
 })

@@ -1,6 +1,7 @@
 import { setImmediate as nextTurn } from 'node:timers/promises'
+import { outageBehind } from '../../repository/database/failures'
 
-const MAX_GROUP = 500
+const MAX_GROUP = 250
 
 interface Caller<Item, Result> {
   item: Item
@@ -21,7 +22,9 @@ export function inGroups<Item, Result>(write: (items: Item[]) => Promise<Result[
       const results = await write(callers.map(({ item }) => item))
       callers.forEach(({ resolve }, index) => resolve(results?.[index] as Result))
     } catch (error) {
-      if (callers.length === 1) return callers[0]?.reject(error)
+      if (callers.length === 1 || outageBehind(error)) {
+        return callers.forEach(({ reject }) => reject(error))
+      }
       // Halving finds an item that cannot be written, so that it fails no other.
       await serve(callers.slice(0, callers.length >> 1))
       await serve(callers.slice(callers.length >> 1))

@@ -1,7 +1,7 @@
 import { insertMany, updateMany } from '../database/bulk'
 import type { Db } from '../database/database'
 import { isOneOf } from '../database/dialect'
-import type { AttemptRow, SettlementRow } from '../tables/billing'
+import type { AttemptRow } from '../tables/billing'
 
 export const insertAttempts = (db: Db, rows: AttemptRow[]) => insertMany(db, 'chargeAttempts', rows)
 
@@ -22,16 +22,4 @@ export async function findAttempts(db: Db, ids: string[]): Promise<AttemptRow[]>
 export function listAttempts(db: Db, subscriptionId: string): Promise<AttemptRow[]> {
   const query = db.selectFrom('chargeAttempts').selectAll()
   return query.where('subscriptionId', '=', subscriptionId).orderBy('number').execute()
-}
-
-export const insertSettlements = (db: Db, rows: SettlementRow[]) =>
-  insertMany(db, 'settlements', rows)
-
-/** Newest first. */
-export function listSettlements(db: Db, providerId: string, limit: number, before?: string) {
-  const query = db.selectFrom('settlements').selectAll().where('providerId', '=', providerId)
-  return (before ? query.where('id', '<', before) : query)
-    .orderBy('id', 'desc')
-    .limit(limit)
-    .execute()
 }

@@ -1,6 +1,7 @@
 import { sql } from 'kysely'
 import { insertMany } from '../database/bulk'
 import type { Db } from '../database/database'
+import { isOneOf } from '../database/dialect'
 import type { TotalRow } from '../tables/billing'
 
 /** Adds each row to its sum in one lane, and returns that lane's sums. */
@@ -15,14 +16,20 @@ export function addToTotals(db: Db, rows: TotalRow[], lane: number): Promise<Tot
   )
 }
 
-export function listTotals(db: Db, providerId: string, figures: string[]): Promise<TotalRow[]> {
-  return db
+/** Of every bucket, unless some are named. */
+export function listTotals(
+  db: Db,
+  providerId: string,
+  figures: string[],
+  buckets?: string[],
+): Promise<TotalRow[]> {
+  const query = db
     .selectFrom('providerTotals')
     .select(({ fn }) => ['providerId', 'figure', 'bucket', fn.sum<number>('total').as('total')])
     .where('providerId', '=', providerId)
-    .where('figure', 'in', figures)
+    .where(isOneOf(db, 'figure', figures))
     .groupBy(['providerId', 'figure', 'bucket'])
-    .execute()
+  return (buckets ? query.where(isOneOf(db, 'bucket', buckets)) : query).execute()
 }
 
 export async function deleteTotals(

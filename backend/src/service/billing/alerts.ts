@@ -1,7 +1,6 @@
 import { subscriptionSubject, type Alert, type AlertSubject, type AlertType } from '@dueday/domain'
 import type { SubscriptionRecord } from '../../repository/billing/subscriptions'
 import type { Work } from '../work'
-import { payerView } from './views'
 
 /** Alerts about charges are mailed as well, since a phone learns of them only when it syncs. */
 export function alertPayer(work: Work, record: SubscriptionRecord, alert: Alert): void {
@@ -15,7 +14,7 @@ export function tellPayer(
   news: { type: AlertType; occasion: string; message: string; params?: AlertSubject['params'] },
 ): void {
   const { type, occasion, message, params } = news
-  const subject = subscriptionSubject(payerView(record), message, params)
+  const subject = subscriptionSubject(record, message, params)
   alertPayer(work, record, { ...subject, type, key: `${type}:${occasion}` })
 }
 
@@ -28,7 +27,7 @@ export function tellProviderOfEnd(work: Work, record: SubscriptionRecord): void 
   if (!record.providerUserId) return
   const message = record.state === 'failed' ? 'customerFailed' : 'customerCancelled'
   const alert: Alert = {
-    ...subscriptionSubject(payerView(record), message),
+    ...subscriptionSubject(record, message),
     topic: 'customer',
     type: 'subscription_ended',
     key: `subscription_ended:${record.id}`,

@@ -1,16 +1,12 @@
 import { isLive } from '@dueday/domain'
 import {
   insertAttempts,
-  insertSettlements,
   updateAttempts,
   type AttemptAnswer,
 } from '../../repository/billing/attempts'
-import {
-  insertSubscription,
-  updateSubscriptions,
-  type Revision,
-  type SubscriptionRecord,
-} from '../../repository/billing/subscriptions'
+import { insertSettlements } from '../../repository/billing/settlements'
+import { updateSubscriptions, type Revision } from '../../repository/billing/subscription-updates'
+import { insertSubscription, type SubscriptionRecord } from '../../repository/billing/subscriptions'
 import type {
   AttemptRow,
   SettlementRow,

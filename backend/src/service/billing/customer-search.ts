@@ -1,4 +1,4 @@
-import type { PayerColumns } from '../../repository/billing/subscriptions'
+import type { PayerColumns } from '../../repository/billing/subscription-updates'
 import type { UserRow } from '../../repository/tables/accounts'
 
 /** Letter case and accents are folded here, since the two databases would each do it their own way. */

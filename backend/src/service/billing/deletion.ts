@@ -3,11 +3,8 @@ import { deleteCheckoutsOf } from '../../repository/billing/checkouts'
 import { insertClosingNotices } from '../../repository/billing/payer-notices'
 import { updatePlansOf } from '../../repository/billing/plans'
 import { findProviderOf, updateProvider } from '../../repository/billing/providers'
-import {
-  endSubscriptionsOf,
-  lockSubscriptionsOf,
-  setPayer,
-} from '../../repository/billing/subscriptions'
+import { endSubscriptionsOf, setPayer } from '../../repository/billing/subscription-updates'
+import { lockSubscriptionsOf } from '../../repository/billing/subscriptions'
 import { deleteTotals } from '../../repository/billing/totals'
 import type { UserRow } from '../../repository/tables/accounts'
 import type { Work } from '../work'

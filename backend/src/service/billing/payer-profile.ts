@@ -1,4 +1,5 @@
-import { lockSubscriptionsOf, setPayer } from '../../repository/billing/subscriptions'
+import { setPayer } from '../../repository/billing/subscription-updates'
+import { lockSubscriptionsOf } from '../../repository/billing/subscriptions'
 import type { UserRow } from '../../repository/tables/accounts'
 import type { Work } from '../work'
 import { changesIn } from './changes'

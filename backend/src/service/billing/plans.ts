@@ -21,8 +21,9 @@ import { refusal } from './refusals'
 import { FIGURES } from './totals'
 import { publicPlan } from './views'
 
-async function subscriberCounts(db: Db, providerId: string): Promise<Map<string, number>> {
-  const totals = await listTotals(db, providerId, [FIGURES.subscribers])
+async function subscriberCounts(db: Db, providerId: string, plans: PlanRow[]) {
+  const planIds = plans.map(({ id }) => id)
+  const totals = await listTotals(db, providerId, [FIGURES.subscribers], planIds)
   return new Map(totals.map(({ bucket, total }) => [bucket, total]))
 }
 
@@ -45,7 +46,7 @@ async function ownPlan(db: Db, userId: string, plan: PlanRow | undefined): Promi
 export async function readPlan(context: Context, userId: string, id: string): Promise<Plan> {
   const { db } = context
   const plan = await ownPlan(db, userId, await findPlan(db, id))
-  return planView(context, plan, await subscriberCounts(db, plan.providerId))
+  return planView(context, plan, await subscriberCounts(db, plan.providerId, [plan]))
 }
 
 export async function pagePlans(
@@ -55,9 +56,9 @@ export async function pagePlans(
 ): Promise<Page<Plan>> {
   const provider = await findProviderOf(context.db, userId)
   if (!provider) return { items: [], nextCursor: null }
-  const counts = await subscriberCounts(context.db, provider.id)
   const plans = await listPlans(context.db, provider.id, query.limit + 1, query.cursor)
   const page = pageOf(plans, query.limit, ({ position }) => position)
+  const counts = await subscriberCounts(context.db, provider.id, page.items)
   return { ...page, items: page.items.map((plan) => planView(context, plan, counts)) }
 }
 
@@ -90,7 +91,7 @@ export async function changePlan(context: Context, userId: string, id: string, p
     const plan = { ...before, ...fields }
     if (archived !== undefined) plan.archivedAt = archived ? (before.archivedAt ?? work.now) : null
     if (priceOf(plan) !== priceOf(before)) {
-      const counts = await subscriberCounts(work.db, plan.providerId)
+      const counts = await subscriberCounts(work.db, plan.providerId, [plan])
       if (counts.get(id)) throw refusal('plan_locked')
     }
     await updatePlan(work.db, plan)

@@ -1,4 +1,6 @@
-export * from './payer-view'
+export * from './payer-alerts'
+export * from './payer-entries'
+export { periodDate } from './periods'
 export * from './revenue'
 export * from './standing'
 export * from './subscription'

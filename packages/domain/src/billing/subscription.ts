@@ -58,3 +58,7 @@ export interface PayerSubscription extends Money {
   /** The day at whose reminder hour the coming retry is announced, unless it has been. */
   retryReminderDate: CalendarDate | null
 }
+
+export function isInTrial({ state, opening }: PayerSubscription): boolean {
+  return state === 'trialing' && opening === 'trial'
+}

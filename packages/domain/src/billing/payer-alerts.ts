@@ -1,4 +1,4 @@
-import { laterDate, localDate, type CalendarDate, type DateRange } from '@dueday/dates'
+import { laterDate, localDate, type CalendarDate } from '@dueday/dates'
 import {
   dueAlert,
   trialAlerts,
@@ -7,79 +7,18 @@ import {
   type AlertWindow,
   type PlannedAlert,
 } from '../alerts'
-import type { Commitment, Entry } from '../entries'
-import { firstIndexFrom, nthDate } from '../expenses'
-import { isLive, type PayerSubscription } from './subscription'
+import { firstPeriodFrom, periodDate } from './periods'
+import { isInTrial, isLive, type PayerSubscription } from './subscription'
 
 const RENEWAL_NOTICE_DAYS = 3
 
-type Calendar = Pick<PayerSubscription, 'anchorDate' | 'interval'>
-
-export function periodDate({ anchorDate, interval }: Calendar, period: number): CalendarDate {
-  return nthDate(anchorDate, { cycle: interval }, period)
-}
-
-function firstPeriodFrom({ anchorDate, interval }: Calendar, date: CalendarDate): number {
-  return firstIndexFrom(anchorDate, { cycle: interval }, date)
-}
-
-function payable({ id, planName, amountMinor, currency, state }: PayerSubscription) {
-  return {
-    source: 'subscription',
-    refId: id,
-    name: planName,
-    category: 'other',
-    amountMinor,
-    currency,
-    ownMinor: amountMinor,
-    // After a decline the payer may have to act.
-    automatic: state !== 'past_due',
-  } as const
-}
-
-function periodEntry(subscription: PayerSubscription, period: number): Entry {
-  const state = period < subscription.paidPeriods ? 'paid' : 'due'
-  return { ...payable(subscription), date: periodDate(subscription, period), state }
-}
-
-/** The periods that begin in the range. Of an ended subscription only the paid ones count. */
-export function subscriptionEntries(
-  subscription: PayerSubscription,
-  _timeZone: string,
-  range: DateRange,
-): Entry[] {
-  const end = isLive(subscription.state) ? Infinity : subscription.paidPeriods
-  const entries: Entry[] = []
-  for (let period = firstPeriodFrom(subscription, range.from); period < end; period += 1) {
-    const entry = periodEntry(subscription, period)
-    if (entry.date > range.through) break
-    entries.push(entry)
-  }
-  return entries
-}
-
-function isInTrial({ state, opening }: PayerSubscription): boolean {
-  return state === 'trialing' && opening === 'trial'
-}
-
-export function subscriptionCommitment(
-  subscription: PayerSubscription,
-  _timeZone: string,
-): Commitment | null {
-  if (!isLive(subscription.state)) return null
-  const inTrial = isInTrial(subscription)
-  return {
-    ...payable(subscription),
-    cycle: subscription.interval,
-    customDays: null,
-    status: inTrial ? 'trial' : 'active',
-    trialEndDate: inTrial ? subscription.anchorDate : null,
-    next: periodEntry(subscription, subscription.paidPeriods),
-  }
-}
+type Named = Pick<
+  PayerSubscription,
+  'id' | 'planName' | 'businessName' | 'amountMinor' | 'currency'
+>
 
 export function subscriptionSubject(
-  { id, planName, businessName, amountMinor, currency }: PayerSubscription,
+  { id, planName, businessName, amountMinor, currency }: Named,
   message: string,
   params?: AlertSubject['params'],
 ): AlertSubject {

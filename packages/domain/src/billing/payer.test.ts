@@ -1,5 +1,6 @@
 import { expect, it } from 'vitest'
-import { subscriptionAlerts, subscriptionCommitment, subscriptionEntries } from './payer-view'
+import { subscriptionAlerts } from './payer-alerts'
+import { subscriptionCommitment, subscriptionEntries } from './payer-entries'
 import { revenueByMonth } from './revenue'
 
 const yoga = {
