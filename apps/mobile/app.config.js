@@ -24,6 +24,14 @@ function claimLinks(config, { hostname }) {
   ]
 }
 
+/** iOS lets plain HTTP reach the local network, and another host only when it is named. */
+function allowPlainHttp(config, { hostname }) {
+  config.ios.infoPlist.NSAppTransportSecurity = {
+    NSAllowsLocalNetworking: true,
+    NSExceptionDomains: { [hostname]: { NSExceptionAllowsInsecureHTTPLoads: true } },
+  }
+}
+
 function readServer(address) {
   if (!address) return undefined
   if (/^https?:\/\//.test(address) && URL.canParse(address)) return new URL(address)
@@ -34,6 +42,7 @@ function readServer(address) {
 module.exports = ({ config }) => {
   const server = readServer(process.env.EXPO_PUBLIC_API_URL)
   if (server?.protocol === 'https:') claimLinks(config, server)
+  if (server?.protocol === 'http:') allowPlainHttp(config, server)
 
   const android = {
     usesCleartextTraffic: server?.protocol === 'http:',

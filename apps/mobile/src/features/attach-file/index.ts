@@ -1,4 +1,5 @@
 export { deleteAttachment, uploadAttachments, useAttachments } from './api/attachments'
+export { useLocalCopy } from './api/use-local-copy'
 export type { PickedFile } from './model/picked-file'
 export { AttachmentField } from './ui/attachment-field'
 export { FileRow } from './ui/file-row'

@@ -2,9 +2,7 @@ import { useState, type ReactNode } from 'react'
 import type { ScrollViewProps } from 'react-native'
 import { KeyboardAwareScrollView, KeyboardStickyView } from 'react-native-keyboard-controller'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
-
-// Leaves room for the error line under the focused field.
-const ROOM_UNDER_FIELD = 48
+import { ROOM_UNDER_FIELD } from './field-room'
 
 export type FormScrollProps = Pick<ScrollViewProps, 'refreshControl' | 'children'> & {
   footer?: ReactNode

@@ -2,9 +2,9 @@ import BottomSheet, { BottomSheetView } from '@gorhom/bottom-sheet'
 import { useRef, type ReactNode } from 'react'
 import { Pressable, StyleSheet, useWindowDimensions } from 'react-native'
 import { GestureHandlerRootView } from 'react-native-gesture-handler'
-import { useKeyboardState } from 'react-native-keyboard-controller'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
 import { useColors } from '@/shared/lib/use-colors'
+import { useKeyboardHeight } from './use-keyboard-height'
 
 // Clears the tallest status bar and the handle.
 const ROOM_ABOVE = 96
@@ -16,7 +16,7 @@ export function SheetPanel({ onClose, children }: SheetPanelProps) {
   const colors = useColors()
   const insets = useSafeAreaInsets()
   const sheet = useRef<BottomSheet>(null)
-  const keyboardHeight = useKeyboardState((state) => (state.isVisible ? state.height : 0))
+  const keyboardHeight = useKeyboardHeight()
   const maxHeight = useWindowDimensions().height - ROOM_ABOVE
 
   function handleDragAway() {

@@ -6,13 +6,14 @@ import { Icon } from './icon'
 import { Pressable } from './pressable'
 import { useTabBarInset } from './tab-screen'
 import { Text } from './text'
+import { useKeyboardHeight } from './use-keyboard-height'
 
 /** The root has one and so has each sheet, which would cover the root's. The newest draws. */
 export function ToastHost() {
   const { t } = useTranslation('common')
   const toast = useToast()
   const isTopmost = useIsTopmost()
-  const bottom = useTabBarInset()
+  const bottom = useTabBarInset() + useKeyboardHeight()
   if (!toast || !isTopmost) return null
 
   async function handleUndo() {

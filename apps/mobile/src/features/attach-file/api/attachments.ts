@@ -3,9 +3,7 @@ import { api, ApiError, queryClient, unwrap } from '@/shared/api'
 import { syncNow } from '@/shared/store'
 import type { PickedFile } from '../model/picked-file'
 import { localFile } from './local-file'
-
-// 10 MB takes far longer on a weak signal than other calls may.
-const UPLOAD_TIMEOUT_MS = 120_000
+import { patientFetch } from './patient-fetch'
 
 const refresh = () => queryClient.invalidateQueries({ queryKey: ['attachments'] })
 
@@ -32,7 +30,7 @@ async function upload(expenseId: string, { uri, ...described }: PickedFile) {
       params: { query: { expenseId, ...described } },
       body: { file: uri },
       bodySerializer: () => form,
-      fetch: (request) => fetch(request, { signal: AbortSignal.timeout(UPLOAD_TIMEOUT_MS) }),
+      fetch: patientFetch,
     }),
   )
 }

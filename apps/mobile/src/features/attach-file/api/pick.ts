@@ -1,7 +1,11 @@
 import { MAX_ATTACHMENT_BYTES } from '@dueday/api'
 import { randomUUID } from 'expo-crypto'
 import { getDocumentAsync } from 'expo-document-picker'
-import { launchCameraAsync, requestCameraPermissionsAsync } from 'expo-image-picker'
+import {
+  launchCameraAsync,
+  launchImageLibraryAsync,
+  requestCameraPermissionsAsync,
+} from 'expo-image-picker'
 import { t } from 'i18next'
 import { showToast } from '@/shared/lib/toasts'
 import { LocalError } from '@/shared/store'
@@ -28,6 +32,14 @@ async function prepare({ uri, name, mimeType }: Asset, kind: PickedFile['kind'])
 export async function chooseFile(): Promise<PickedFile | undefined> {
   const { assets } = await getDocumentAsync({ type: ['image/*', 'application/pdf'], base64: false })
   return assets?.[0] && prepare(assets[0], 'file')
+}
+
+/** The system's picker hands over the chosen picture alone, so it needs no permission. */
+export async function choosePhoto(): Promise<PickedFile | undefined> {
+  const [asset] = (await launchImageLibraryAsync({ mediaTypes: 'images' })).assets ?? []
+  if (!asset) return undefined
+  const { uri, fileName, mimeType = 'image/jpeg' } = asset
+  return prepare({ uri, name: fileName ?? t('attachments:photoName'), mimeType }, 'photo')
 }
 
 async function openCamera() {

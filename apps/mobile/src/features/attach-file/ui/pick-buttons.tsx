@@ -1,10 +1,10 @@
 import { MAX_ATTACHMENTS } from '@dueday/api'
 import { useTranslation } from 'react-i18next'
-import { View } from 'react-native'
+import { Platform, View } from 'react-native'
 import { useAction } from '@/shared/lib/use-action'
 import { Button } from '@/shared/ui/button'
 import { Text } from '@/shared/ui/text'
-import { chooseFile, takePhoto } from '../api/pick'
+import { chooseFile, choosePhoto, takePhoto } from '../api/pick'
 import type { PickedFile } from '../model/picked-file'
 
 type Props = { count: number; onPick: (file: PickedFile) => void }
@@ -13,16 +13,21 @@ export function PickButtons({ count, onPick }: Props) {
   const { t } = useTranslation('attachments')
   const deliver = (file?: PickedFile) => file && onPick(file)
   const camera = useAction(() => takePhoto().then(deliver))
+  const photos = useAction(() => choosePhoto().then(deliver))
   const files = useAction(() => chooseFile().then(deliver))
 
   if (count >= MAX_ATTACHMENTS)
     return <Text variant="muted">{t('errors.too_many_attachments')}</Text>
-  const disabled = camera.busy || files.busy
+  const disabled = camera.busy || photos.busy || files.busy
   const look = { small: true, variant: 'secondary', className: 'grow', disabled } as const
   return (
     <View className="gap-1.5">
       <View className="flex-row flex-wrap gap-2">
         <Button {...look} {...camera} testID="attach-photo" icon="camera" label={t('camera')} />
+        {/* Only on iOS does the file picker leave the photo library out. */}
+        {Platform.OS === 'ios' && (
+          <Button {...look} {...photos} icon="images" label={t('photos')} />
+        )}
         <Button {...look} {...files} testID="attach-file" icon="attach" label={t('files')} />
       </View>
       <Text variant="muted">{t('hint')}</Text>

@@ -1,25 +1,35 @@
-import type { Attachment } from '@dueday/api'
 import { useState } from 'react'
 import { useTranslation } from 'react-i18next'
-import { Image, ScrollView } from 'react-native'
 import Pdf from 'react-native-pdf'
-import { API_URL, authHeaders } from '@/shared/api'
-import { ErrorState } from '@/shared/ui/query-state'
+import { useColors } from '@/shared/lib/use-colors'
+import { EmptyState } from '@/shared/ui/empty-state'
+import { Loading } from '@/shared/ui/spinner'
+import { ZoomablePicture } from './zoomable-picture'
 
-const FILL = { flex: 1 }
+export type FileViewProps = { uri: string; name: string; isPdf: boolean }
 
-export function FileView({ id, name, mime }: Attachment) {
+export function FileView({ uri, name, isPdf }: FileViewProps) {
   const { t } = useTranslation('attachments')
+  const { subtle } = useColors()
   const [failed, setFailed] = useState(false)
-  const source = { uri: `${API_URL}/attachments/${id}/file`, headers: authHeaders() }
-  const shown = { source, style: FILL, onError: () => setFailed(true) }
+  const handleError = () => setFailed(true)
 
-  if (failed) return <ErrorState message={t('unreadable')} onRetry={() => setFailed(false)} />
-  if (mime === 'application/pdf') return <Pdf {...shown} trustAllCerts={false} />
+  if (failed) {
+    return (
+      <EmptyState
+        icon="document-outline"
+        title={t('unreadable')}
+        message={t('unreadableMessage')}
+      />
+    )
+  }
+  if (!isPdf) return <ZoomablePicture source={{ uri }} alt={name} onError={handleError} />
   return (
-    <ScrollView maximumZoomScale={4} contentContainerStyle={FILL}>
-      {/* Android sends a source's headers only when it is given in a list. */}
-      <Image {...shown} source={[source]} alt={name} resizeMode="contain" />
-    </ScrollView>
+    <Pdf
+      source={{ uri }}
+      style={{ flex: 1, backgroundColor: subtle }}
+      renderActivityIndicator={() => <Loading />}
+      onError={handleError}
+    />
   )
 }

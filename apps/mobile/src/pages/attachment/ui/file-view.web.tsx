@@ -1,39 +1,40 @@
-import type { Attachment } from '@dueday/api'
-import { useQuery } from '@tanstack/react-query'
-import { useCallback } from 'react'
-import { api, unwrap } from '@/shared/api'
-import { QueryState } from '@/shared/ui/query-state'
+import { useTranslation } from 'react-i18next'
+import { View } from 'react-native'
+import { Button } from '@/shared/ui/button'
+import { EmptyState } from '@/shared/ui/empty-state'
+import type { FileViewProps } from './file-view'
 
-const FILL = { width: '100%', height: '100%', border: 0, objectFit: 'contain' } as const
+const FILL = { width: '100%', height: '100%', border: 0, objectFit: 'scale-down' } as const
 
-/** A browser sends no token with a `src`, so the bytes are fetched first. */
-export function FileView({ id, name, mime }: Attachment) {
-  const query = useQuery({
-    queryKey: ['attachment', id, 'file'],
-    queryFn: () =>
-      unwrap(api.GET('/attachments/{id}/file', { params: { path: { id } }, parseAs: 'blob' })),
-    staleTime: Infinity,
-    gcTime: 0,
-  })
-  const blob = query.data
-  const show = useCallback(
-    (element: HTMLIFrameElement | HTMLImageElement | null) => {
-      if (!element || !blob) return undefined
-      const url = URL.createObjectURL(blob)
-      element.src = url
-      return () => URL.revokeObjectURL(url)
-    },
-    [blob],
-  )
+/** Chrome on Android shows no PDF inside a page, and Safari on a phone only its first sheet. */
+export function FileView({ uri, name, isPdf }: FileViewProps) {
+  const { t } = useTranslation('attachments')
+
+  function handleDownload() {
+    Object.assign(document.createElement('a'), { href: uri, download: name }).click()
+  }
+
   return (
-    <QueryState query={query}>
-      {() =>
-        mime === 'application/pdf' ? (
-          <iframe ref={show} title={name} style={FILL} />
-        ) : (
-          <img ref={show} alt={name} style={FILL} />
-        )
-      }
-    </QueryState>
+    <>
+      {isPdf && !navigator.pdfViewerEnabled ? (
+        <EmptyState icon="document-text" title={t('noViewer')} message={t('noViewerMessage')} />
+      ) : (
+        <View className="min-h-0 flex-1 bg-subtle">
+          {isPdf ? (
+            <iframe src={`${uri}#toolbar=0&view=FitH`} title={name} style={FILL} />
+          ) : (
+            <img src={uri} alt={name} style={FILL} />
+          )}
+        </View>
+      )}
+      <Button
+        testID="download"
+        variant="secondary"
+        icon="download-outline"
+        className="mx-4 my-3"
+        label={t('download')}
+        onPress={handleDownload}
+      />
+    </>
   )
 }
