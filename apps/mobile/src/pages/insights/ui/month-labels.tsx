@@ -18,16 +18,20 @@ export function MonthLabels({ months, chosen, width }: Props) {
         ({ month }, index) =>
           width > 0 &&
           (chosen - index) % every === 0 && (
-            <Text
+            <View
               key={month}
-              variant="caption"
-              numberOfLines={1}
-              maxFontSizeMultiplier={1.2}
-              className={cn('absolute text-center', index === chosen && 'font-semibold text-ink')}
+              className="absolute"
               style={{ left: (index + 0.5) * step - LABEL_WIDTH / 2, width: LABEL_WIDTH }}
             >
-              {dates.format(month, 'monthShort')}
-            </Text>
+              <Text
+                variant="caption"
+                numberOfLines={1}
+                maxFontSizeMultiplier={1.2}
+                className={cn('text-center', index === chosen && 'font-semibold text-ink')}
+              >
+                {dates.format(month, 'monthShort')}
+              </Text>
+            </View>
           ),
       )}
     </View>
