@@ -6,6 +6,7 @@ export const attachments = {
   files: 'Choose a file',
   photoName: 'Photo',
   hint: 'Up to 5 JPEG, PNG or PDF files of 10 MB each.',
+  offline: 'Files are kept on the server, so they need a connection.',
   waiting: 'Uploads when you save',
   uploading: 'Uploading',
   kilobytes: '{{size, number}} KB',

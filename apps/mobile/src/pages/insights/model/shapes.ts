@@ -12,7 +12,7 @@ export type Drawing = { width: number; height: number; origin?: number; shapes: 
 
 const CORNER_RADIUS = 5
 const MIN_BAR_HEIGHT = 2
-const UNCHOSEN_OPACITY = 0.4
+const UNCHOSEN_OPACITY = 0.5
 // Keeps the top of the axis a whole number of minor units.
 const MIN_AXIS_TOP = 100
 

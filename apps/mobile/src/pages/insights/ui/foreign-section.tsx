@@ -2,10 +2,9 @@ import type { MonthlyCost } from '@dueday/domain'
 import { useState } from 'react'
 import { useTranslation } from 'react-i18next'
 import { CategoryIcon } from '@/entities/category'
-import { money } from '@/shared/lib/money'
+import { EntryRow } from '@/entities/entry'
 import { Button } from '@/shared/ui/button'
 import { Card } from '@/shared/ui/card'
-import { Row } from '@/shared/ui/row'
 import { Section } from '@/shared/ui/section'
 import { Text } from '@/shared/ui/text'
 
@@ -19,12 +18,11 @@ export function ForeignSection({ costs, currency }: { costs: MonthlyCost[]; curr
       <Card className="pb-1.5">
         <Text variant="muted">{t('foreign.hint', { currency })}</Text>
         {costs.slice(0, shown).map((cost) => (
-          <Row
+          <EntryRow
             key={cost.refId}
             leading={<CategoryIcon category={cost.category} />}
-            title={cost.name}
+            entry={{ ...cost, amountMinor: cost.monthlyMinor }}
             subtitle={t('foreign.perMonth', { currency: cost.currency })}
-            value={money.format(cost.monthlyMinor, cost.currency)}
           />
         ))}
       </Card>

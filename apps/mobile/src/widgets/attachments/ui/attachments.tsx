@@ -7,29 +7,24 @@ import {
   useAttachments,
   type PickedFile,
 } from '@/features/attach-file'
-import { queryClient } from '@/shared/api'
-import { errorMessage } from '@/shared/lib/error-message'
-import { Button } from '@/shared/ui/button'
+import { queryClient, useOnline } from '@/shared/api'
 import { Card } from '@/shared/ui/card'
-import { Notice } from '@/shared/ui/notice'
 import { Section } from '@/shared/ui/section'
 import { Spinner } from '@/shared/ui/spinner'
+import { Text } from '@/shared/ui/text'
+import { Failure } from './failure'
 import { StoredFile } from './stored-file'
 
 export function Attachments({ expenseId }: { expenseId: string }) {
-  const { t } = useTranslation(['attachments', 'common'])
+  const { t } = useTranslation('attachments')
+  const isOnline = useOnline()
   const { data: stored = [], isLoading, error, refetch } = useAttachments(expenseId)
   const mutationFn = (file: PickedFile) => uploadAttachments(expenseId, [file])
   const upload = useMutation({ mutationFn }, queryClient)
-  const retry = { small: true, variant: 'ghost', label: t('common:retry') } as const
 
   return (
-    <Section testID="attachments" title={t('title')} action={isLoading && <Spinner />}>
-      {error && (
-        <Notice tone="warning" message={errorMessage(error)}>
-          <Button {...retry} onPress={() => refetch()} />
-        </Notice>
-      )}
+    <Section testID="attachments" title={t('title')} action={isLoading && isOnline && <Spinner />}>
+      {error && isOnline && <Failure tone="warning" error={error} onRetry={() => refetch()} />}
       {(stored.length > 0 || upload.isPending) && (
         <Card rows>
           {stored.map((attachment) => (
@@ -39,16 +34,19 @@ export function Attachments({ expenseId }: { expenseId: string }) {
         </Card>
       )}
       {upload.isError && (
-        <Notice
+        <Failure
           testID="upload-error"
           tone="danger"
           title={t('notUploaded', { name: upload.variables.name })}
-          message={errorMessage(upload.error)}
-        >
-          <Button {...retry} onPress={() => upload.mutate(upload.variables)} />
-        </Notice>
+          error={upload.error}
+          onRetry={() => upload.mutate(upload.variables)}
+        />
       )}
-      {!upload.isPending && <PickButtons count={stored.length} onPick={upload.mutate} />}
+      {isOnline ? (
+        !upload.isPending && <PickButtons count={stored.length} onPick={upload.mutate} />
+      ) : (
+        <Text variant="muted">{t('offline')}</Text>
+      )}
     </Section>
   )
 }
