@@ -1,3 +1,5 @@
+const { readFileSync } = require('node:fs')
+const { join } = require('node:path')
 const { getDefaultConfig } = require('expo/metro-config')
 const { withUniwindConfig } = require('uniwind/metro')
 
@@ -9,9 +11,10 @@ config.transformer.getTransformOptions = async () => ({
 })
 
 // Every checkout on a machine shares Metro's cache. Its keys cover a file's path and text, but
-// neither the compiler's version nor the settings that are written into the code.
+// neither the compiler's version and set-up nor the settings that are written into the code.
 config.cacheVersion = JSON.stringify([
   require('expo/package.json').version,
+  readFileSync(join(__dirname, 'babel.config.js'), 'utf8'),
   Object.entries(process.env).filter(([name]) => name.startsWith('EXPO_PUBLIC_')),
 ])
 

@@ -1,9 +1,9 @@
-import { Stack } from 'expo-router'
 import { useState } from 'react'
 import { View } from 'react-native'
 import { SafeAreaProvider } from 'react-native-safe-area-context'
 import { useSession } from '@/entities/session'
 import { SignInRedirect } from '@/pages/auth'
+import { Stack } from '@/shared/ui/navigators'
 import { Loading } from '@/shared/ui/spinner'
 import { SyncStatus } from '@/widgets/sync-status'
 
@@ -23,7 +23,7 @@ export default function MainLayout() {
       <SyncStatus />
       {/* Measured again here, so that screens under a banner leave no room for the status bar. */}
       <SafeAreaProvider>
-        <Stack screenOptions={{ headerShown: false }} />
+        <Stack />
       </SafeAreaProvider>
     </View>
   )

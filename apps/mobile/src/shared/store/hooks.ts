@@ -1,7 +1,8 @@
 import type { RecordKind, SyncedRecords } from '@dueday/api'
 import type { PersonalData } from '@dueday/domain'
 import { listOf, NO_RECORDS } from '@dueday/sync'
-import { useSyncExternalStore } from 'react'
+import { useIsFocused } from 'expo-router'
+import { useDeferredValue, useSyncExternalStore } from 'react'
 import { getStore, subscribeToStore, type StoreState } from './state'
 
 /** `select` must return the same value for as long as what it reads is unchanged. */
@@ -36,6 +37,13 @@ export function personalDataOf({ user, records = NO_RECORDS }: StoreState): Pers
 }
 
 export const usePersonalData = () => useStore(personalDataOf)
+
+/** For a tab. While out of sight it follows at a low priority, and keeps no tap waiting. */
+export function useScreenData(): PersonalData {
+  const data = usePersonalData()
+  const deferred = useDeferredValue(data)
+  return useIsFocused() ? data : deferred
+}
 
 /**
  * `loading` until the account's records first reach this device, and `error` while they can't:

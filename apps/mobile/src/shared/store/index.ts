@@ -5,7 +5,10 @@ export {
   usePersonalData,
   useRecord,
   useRecords,
+  useScreenData,
   useStore,
   useStoreStatus,
 } from './hooks'
+export { monthEntries, rememberedCommitments } from './derived'
+export { remembered } from './remembered'
 export { getStore, subscribeToStore } from './state'

@@ -1,7 +1,7 @@
-import type { PressableProps } from 'react-native'
 import { cn } from '@/shared/lib/cn'
 import { Icon, type IconName } from './icon'
 import { Pressable } from './pressable'
+import type { PressableProps } from './primitives'
 import { Spinner } from './spinner'
 import { Text } from './text'
 

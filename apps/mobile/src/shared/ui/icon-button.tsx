@@ -1,8 +1,8 @@
 import type { ColorToken } from '@dueday/tokens'
-import type { PressableProps } from 'react-native'
 import { cn } from '@/shared/lib/cn'
 import { Icon, type IconName } from './icon'
 import { Pressable } from './pressable'
+import type { PressableProps } from './primitives'
 
 type Props = Omit<PressableProps, 'children'> & {
   icon: IconName

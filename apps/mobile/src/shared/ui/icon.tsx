@@ -1,17 +1,15 @@
 import type { ColorToken } from '@dueday/tokens'
-import Ionicons from '@expo/vector-icons/Ionicons'
 import { View } from 'react-native'
 import { useColors } from '@/shared/lib/use-colors'
+import { Glyph, type IconName } from './glyph'
 
-export type IconName = keyof typeof Ionicons.glyphMap
+export type { IconName }
 
 type Props = { name: IconName; size?: number; color?: ColorToken }
 
 /** Decoration only: the control around it carries the label. */
 export function Icon({ name, size = 22, color = 'ink' }: Props) {
-  // The fixed box keeps the layout still while the font loads.
-  const box = { width: size, height: size, lineHeight: size }
-  return <Ionicons aria-hidden name={name} size={size} color={useColors()[color]} style={box} />
+  return <Glyph name={name} size={size} color={useColors()[color]} />
 }
 
 /** A coloured circle with an icon, as a row begins with. Without a colour it is tinted. */

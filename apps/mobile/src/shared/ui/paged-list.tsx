@@ -1,12 +1,10 @@
-import { FlashList } from '@shopify/flash-list'
 import type { UseInfiniteQueryResult } from '@tanstack/react-query'
 import type { ReactElement } from 'react'
 import { errorMessage } from '@/shared/lib/error-message'
 import { Card } from './card'
+import { List } from './list'
 import { ErrorState, QueryState } from './query-state'
 import { Loading } from './spinner'
-import { useTabBarInset } from './tab-screen'
-import { usePullToRefresh } from './use-pull-to-refresh'
 
 type Props<Item> = {
   query: UseInfiniteQueryResult<Item[]>
@@ -16,8 +14,6 @@ type Props<Item> = {
 
 /** A list of cards that asks the server for its next page as its end comes into view. */
 export function PagedList<Item extends { id: string }>({ query, renderRow, empty }: Props<Item>) {
-  const refreshControl = usePullToRefresh(() => query.refetch({ throwOnError: true }))
-  const paddingBottom = useTabBarInset()
   const footer = query.isFetchNextPageError ? (
     <ErrorState message={errorMessage(query.error)} onRetry={query.fetchNextPage} />
   ) : query.hasNextPage ? (
@@ -27,22 +23,16 @@ export function PagedList<Item extends { id: string }>({ query, renderRow, empty
   return (
     <QueryState query={query}>
       {(items) => (
-        <FlashList
-          data={items}
-          keyExtractor={({ id }) => id}
-          renderItem={({ item }) => (
+        <List
+          {...{ items, empty, footer }}
+          keyOf={({ id }) => id}
+          renderRow={(item) => (
             <Card rows className="mx-4 my-1.5">
               {renderRow(item)}
             </Card>
           )}
-          maintainVisibleContentPosition={{ disabled: true }}
-          keyboardShouldPersistTaps="handled"
-          keyboardDismissMode="on-drag"
-          refreshControl={refreshControl}
-          contentContainerStyle={{ paddingBottom }}
+          onRefresh={() => query.refetch({ throwOnError: true })}
           onEndReached={() => query.hasNextPage && query.fetchNextPage()}
-          ListEmptyComponent={empty}
-          ListFooterComponent={footer}
         />
       )}
     </QueryState>

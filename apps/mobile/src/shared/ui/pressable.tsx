@@ -1,10 +1,10 @@
-import { Pressable as NativePressable, type PressableProps } from 'react-native'
 import { cn } from '@/shared/lib/cn'
+import { BasePressable, type PressableProps } from './primitives'
 
 /** A button by default, at least 44 pt high, that dims while pressed. */
 export function Pressable({ className, ...props }: PressableProps) {
   return (
-    <NativePressable
+    <BasePressable
       role="button"
       className={cn('min-h-11 active:opacity-60', props.disabled && 'opacity-50', className)}
       {...props}

@@ -1,5 +1,5 @@
-import { Text as NativeText, type TextProps } from 'react-native'
 import { cn } from '@/shared/lib/cn'
+import { BaseText, type TextProps } from './primitives'
 
 const VARIANTS = {
   figure: 'text-[2.5rem] leading-[3rem] font-bold',
@@ -19,7 +19,7 @@ type Props = TextProps & { variant?: keyof typeof VARIANTS }
 
 export function Text({ variant = 'body', className, ...props }: Props) {
   return (
-    <NativeText
+    <BaseText
       maxFontSizeMultiplier={MAX_SCALE[variant] ?? 2}
       className={cn('min-w-0 font-sans text-ink', VARIANTS[variant], className)}
       {...props}

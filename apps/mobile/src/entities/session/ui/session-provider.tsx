@@ -5,10 +5,7 @@ import { watchSecret } from '../api/secret'
 import { restoreSession } from '../model/session'
 
 export function SessionProvider({ children }: { children: ReactNode }) {
-  useEffect(() => {
-    void restoreSession()
-    return watchSecret(restoreSession)
-  }, [])
+  useEffect(() => watchSecret(restoreSession), [])
 
   return <QueryClientProvider client={queryClient}>{children}</QueryClientProvider>
 }

@@ -1,6 +1,7 @@
 import type { CalendarDate } from '@dueday/dates'
-import { currentFields, type Expense } from '@dueday/domain'
+import { currentFields, overdueDates, type Expense } from '@dueday/domain'
 import { totalsByCurrency } from '@dueday/money'
+import { useMemo } from 'react'
 import { useTranslation } from 'react-i18next'
 import { View } from 'react-native'
 import { dayText } from '@/entities/entry'
@@ -8,12 +9,11 @@ import { money } from '@/shared/lib/money'
 import { showError } from '@/shared/lib/toasts'
 import { Button } from '@/shared/ui/button'
 import { Notice } from '@/shared/ui/notice'
-import { backlogOf } from '../model/backlog'
 import { adoptAutoPay, settleBacklog } from '../model/payments'
 
 export function BacklogNotice({ expense, today }: { expense: Expense; today: CalendarDate }) {
   const { t } = useTranslation('bills')
-  const backlog = backlogOf(expense, today)
+  const backlog = useMemo(() => overdueDates(expense, today), [expense, today])
   const [oldest] = backlog
   if (!oldest) return null
 

@@ -4,7 +4,6 @@ import { useMemo, useState } from 'react'
 import type { UseFormReturn } from 'react-hook-form'
 import { createExpense, editExpense, markDueDates, useExpense } from '@/entities/expense'
 import { uploadAttachments } from '@/features/attach-file'
-import { useReminderPermission } from '@/features/local-reminders'
 import { useToday } from '@/shared/clock'
 import { errorMessage } from '@/shared/lib/error-message'
 import { LocalError } from '@/shared/store'
@@ -22,7 +21,6 @@ export function useSaveExpense(
   opened?: Saved,
 ) {
   const today = useToday()
-  const permission = useReminderPermission()
   const [saved, setSaved] = useState(opened)
   const expense = useExpense(saved?.id)
   const original = useMemo(
@@ -41,7 +39,6 @@ export function useSaveExpense(
     await editExpense(id, changes, { correction })
     setSaved({ id, fields })
     await markDueDates(id, marks)
-    if (!original && permission.status === 'undetermined') void permission.request()
     await uploadFiles(id)
   }
 

@@ -1,7 +1,7 @@
-import { bill, commitments, marked, TODAY } from '@/shared/testing/bills'
+import { bill, dataOf, marked, TODAY } from '@/shared/testing/bills'
 import { agendaOf } from './agenda'
 
-const agenda = (expenses) => agendaOf(expenses, commitments(expenses), TODAY)
+const agenda = (expenses) => agendaOf(dataOf(expenses), TODAY)
 const lines = (entries) => entries.map(({ name, date }) => `${name} ${date}`)
 
 it('lists overdue bills apart, oldest first, without using up the next five', () => {

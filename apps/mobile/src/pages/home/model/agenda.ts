@@ -4,9 +4,10 @@ import {
   trialsEndingSoon,
   type Commitment,
   type Entry,
-  type Expense,
+  type PersonalData,
 } from '@dueday/domain'
 import { byNextDue, isOverdue } from '@/entities/entry'
+import { remembered, rememberedCommitments } from '@/shared/store'
 
 export const SECTION_ROWS = 5
 
@@ -17,19 +18,22 @@ export interface Agenda {
   trials: Commitment[]
 }
 
-/** What the user ticked off today, the latest first and one date for each bill. */
-function paidToday(expenses: Expense[], commitments: Commitment[], today: CalendarDate): Entry[] {
-  const ticks = []
-  for (const expense of expenses) {
+/** For each bill, the latest date that the user ticked off today. */
+const ticksToday = remembered(({ expenses }, today) =>
+  expenses.flatMap((expense) => {
     let latest
     for (const date in expense.marks) {
       const mark = expense.marks[date]
-      if (mark?.on !== today || mark.state !== 'paid') continue
-      if (!latest || date > latest.date) latest = { expense, date, at: mark.at }
+      if (mark?.on !== today || mark.state !== 'paid' || (latest && latest.date > date)) continue
+      latest = { source: 'expense' as const, refId: expense.id, expense, date, at: mark.at }
     }
-    if (latest) ticks.push(latest)
-  }
-  return ticks
+    return latest ?? []
+  }),
+)
+
+/** The latest first. */
+function paidToday(data: PersonalData, commitments: Commitment[], today: CalendarDate): Entry[] {
+  return [...ticksToday(data, today)]
     .sort((a, b) => b.at - a.at)
     .slice(0, SECTION_ROWS)
     .flatMap(({ expense, date }) => {
@@ -40,17 +44,14 @@ function paidToday(expenses: Expense[], commitments: Commitment[], today: Calend
 }
 
 /** Each bill, share and subscription appears by its earliest open date. */
-export function agendaOf(
-  expenses: Expense[],
-  commitments: Commitment[],
-  today: CalendarDate,
-): Agenda {
+export function agendaOf(data: PersonalData, today: CalendarDate): Agenda {
+  const commitments = rememberedCommitments(data, today)
   const open = [...commitments].sort(byNextDue).flatMap(({ next }) => next ?? [])
   const overdue = open.filter((entry) => isOverdue(entry, today))
   return {
     overdue,
     next: open.slice(overdue.length, overdue.length + SECTION_ROWS),
-    paidToday: paidToday(expenses, commitments, today),
+    paidToday: paidToday(data, commitments, today),
     trials: trialsEndingSoon(commitments, today),
   }
 }

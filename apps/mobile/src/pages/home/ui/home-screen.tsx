@@ -1,11 +1,11 @@
 import type { CalendarDate } from '@dueday/dates'
 import type { PersonalData } from '@dueday/domain'
-import { memo, useDeferredValue } from 'react'
+import { memo } from 'react'
 import { useTranslation } from 'react-i18next'
-import { FirstBill, rememberedCommitments, StoreGate } from '@/entities/entry'
+import { FirstBill, StoreGate } from '@/entities/entry'
 import { VerifyEmailOffer } from '@/features/verify-email'
 import { useToday } from '@/shared/clock'
-import { syncNow, usePersonalData } from '@/shared/store'
+import { syncNow, rememberedCommitments, useScreenData } from '@/shared/store'
 import { BelowFold } from '@/shared/ui/below-fold'
 import { TabScreen } from '@/shared/ui/tab-screen'
 import { BudgetBar } from '@/widgets/budget-bar'
@@ -17,7 +17,8 @@ import { agendaOf } from '../model/agenda'
 import { AgendaSections } from './agenda-sections'
 import { MonthSummary } from './month-summary'
 
-export function HomeScreen() {
+// The router draws a screen again on every navigation.
+export const HomeScreen = memo(function HomeScreen() {
   const { t } = useTranslation('bills')
   return (
     <TabScreen
@@ -29,7 +30,7 @@ export function HomeScreen() {
       <DeletionNotice />
       <StoreGate>
         <PastDueCards />
-        <DeferredMonth />
+        <ThisMonth />
         <BelowFold>
           <SplitsSummary />
           <VerifyEmailOffer />
@@ -37,21 +38,19 @@ export function HomeScreen() {
       </StoreGate>
     </TabScreen>
   )
-}
+})
 
-/** Adding up the month waits until the tap that changed it has been answered. */
-function DeferredMonth() {
-  return <Month data={useDeferredValue(usePersonalData())} today={useToday()} />
+function ThisMonth() {
+  return <Month data={useScreenData()} today={useToday()} />
 }
 
 const Month = memo(function Month({ data, today }: { data: PersonalData; today: CalendarDate }) {
-  const commitments = rememberedCommitments(data, today)
-  if (commitments.length === 0) return <FirstBill testID="home-empty" />
+  if (rememberedCommitments(data, today).length === 0) return <FirstBill testID="home-empty" />
   return (
     <>
       <MonthSummary data={data} today={today} />
       <BudgetBar />
-      <AgendaSections agenda={agendaOf(data.expenses, commitments, today)} today={today} />
+      <AgendaSections agenda={agendaOf(data, today)} today={today} />
     </>
   )
 })

@@ -1,11 +1,11 @@
 import type { CalendarDate } from '@dueday/dates'
 import { monthTotals, type PersonalData } from '@dueday/domain'
-import { useMemo } from 'react'
 import { useTranslation } from 'react-i18next'
 import { View } from 'react-native'
 import { useUser } from '@/entities/session'
 import { dates } from '@/shared/lib/dates'
 import { money } from '@/shared/lib/money'
+import { monthEntries } from '@/shared/store'
 import { Card } from '@/shared/ui/card'
 import { MoneyFigure } from '@/shared/ui/money-figure'
 import { ProgressBar } from '@/shared/ui/progress-bar'
@@ -14,7 +14,7 @@ import { summarise, type CurrencySummary } from '../model/summary'
 
 export function MonthSummary({ data, today }: { data: PersonalData; today: CalendarDate }) {
   const { t } = useTranslation('bills')
-  const totals = useMemo(() => monthTotals(data, today), [data, today])
+  const totals = monthTotals(data, today, monthEntries(data, today))
   const { main, others, owed } = summarise(totals, useUser().defaultCurrency)
   const { currency } = main
 

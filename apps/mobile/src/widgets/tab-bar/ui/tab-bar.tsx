@@ -3,15 +3,14 @@ import { useTranslation } from 'react-i18next'
 import { View } from 'react-native'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
 import { Icon } from '@/shared/ui/icon'
+import type { TabBarProps } from '@/shared/ui/navigators'
 import { Pressable } from '@/shared/ui/pressable'
 import { TABS_BY_MODE, type Mode, type Tab } from '../model/tabs'
 import { TabButton } from './tab-button'
 
 const MARGIN = 14
 
-type Props = { mode: Mode; activeRoute: string | undefined; onSelect: (route: string) => void }
-
-export function TabBar({ mode, activeRoute, onSelect }: Props) {
+export function TabBar({ mode, activeRoute, onPrepare, onSelect }: TabBarProps & { mode: Mode }) {
   const { t } = useTranslation('common')
   const bottom = Math.max(useSafeAreaInsets().bottom, MARGIN)
   const { tabs, add } = TABS_BY_MODE[mode]
@@ -20,6 +19,7 @@ export function TabBar({ mode, activeRoute, onSelect }: Props) {
       key={tab.route}
       tab={tab}
       active={tab.route === activeRoute}
+      onPressIn={() => onPrepare(tab.route)}
       onPress={() => onSelect(tab.route)}
     />
   )

@@ -5,16 +5,16 @@ import { Pressable } from '@/shared/ui/pressable'
 import { Text } from '@/shared/ui/text'
 import type { Tab } from '../model/tabs'
 
-type Props = { tab: Tab; active: boolean; onPress: () => void }
+type Props = { tab: Tab; active: boolean; onPressIn: () => void; onPress: () => void }
 
-export function TabButton({ tab, active, onPress }: Props) {
+export function TabButton({ tab, active, ...presses }: Props) {
   const { t } = useTranslation('common')
   return (
     <Pressable
       testID={`tab-${tab.label}`}
       aria-current={active ? 'page' : undefined}
       accessibilityState={{ selected: active }}
-      onPress={onPress}
+      {...presses}
       className={cn(
         'h-13 flex-1 items-center justify-center gap-0.5 rounded-[22px]',
         active && 'bg-tint',

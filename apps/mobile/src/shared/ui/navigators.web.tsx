@@ -1,0 +1,74 @@
+// The router's own navigators load headers and animations that a browser never shows, and hide a
+// screen with `display: none`, so that coming back to it lays it out anew.
+import { Navigator, TabRouter } from 'expo-router'
+import { useState, type ReactNode } from 'react'
+import type { TabsProps } from './navigators'
+
+export function Stack() {
+  return (
+    <Navigator>
+      <Frame>
+        <StackScenes />
+      </Frame>
+    </Navigator>
+  )
+}
+
+export function Tabs(props: TabsProps) {
+  return (
+    <Navigator router={TabRouter} routerOptions={{ backBehavior: 'history' }}>
+      <Frame>
+        <TabScenes {...props} />
+      </Frame>
+    </Navigator>
+  )
+}
+
+function Frame({ children }: { children: ReactNode }) {
+  const { NavigationContent } = Navigator.useContext()
+  return (
+    <NavigationContent>
+      <div className="scenes">{children}</div>
+    </NavigationContent>
+  )
+}
+
+function StackScenes() {
+  const { state, descriptors } = Navigator.useContext()
+  return state.routes.map(({ key }, index) => (
+    <Scene key={key} shown={index === state.index}>
+      {descriptors[key]?.render()}
+    </Scene>
+  ))
+}
+
+function TabScenes({ renderBar, renderScreen }: TabsProps) {
+  const { state, descriptors, navigation } = Navigator.useContext()
+  const activeRoute = state.routes[state.index]?.name
+  const [drawn, setDrawn] = useState([activeRoute])
+  const draw = (route?: string) => drawn.includes(route) || setDrawn([...drawn, route])
+  draw(activeRoute)
+
+  return (
+    <>
+      {state.routes.map(({ key, name }) => {
+        const screen = drawn.includes(name) && descriptors[key]?.render()
+        if (!screen) return null
+        return (
+          <Scene key={key} shown={name === activeRoute}>
+            {renderScreen(name, screen)}
+          </Scene>
+        )
+      })}
+      {renderBar({ activeRoute, onPrepare: draw, onSelect: navigation.navigate })}
+    </>
+  )
+}
+
+function Scene({ shown, children }: { shown: boolean; children: ReactNode }) {
+  return (
+    <div className="scene" aria-hidden={!shown}>
+      {children}
+    </div>
+  )
+}
