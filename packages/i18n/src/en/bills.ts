@@ -100,7 +100,7 @@ export const bills = {
     newTitle: 'New expense',
     editTitle: 'Edit expense',
     name: 'Name',
-    namePlaceholder: 'Rent, Netflix, phone…',
+    namePlaceholder: 'Rent, streaming, phone…',
     amount: 'Amount',
     priceFromToday: 'The new price applies from today. Earlier and paid dates keep their amount.',
     currency: 'Currency',
@@ -172,7 +172,7 @@ export const bills = {
     backlogMessage: '{{amount}} unpaid since {{date}}.',
     settleAll: 'Mark all {{count}} paid',
     settled: '{{count}} payments marked paid',
-    offerAutoPay: 'It pays automatically',
+    offerAutoPay: 'Switch on auto-pay',
     autoPayOn: 'Marked paid, and auto-pay is on',
   },
   manage: {

@@ -1,6 +1,5 @@
 export { byNextDue, compareText, isOverdue } from './model/entry'
 export { cycleText, dayText, dueText, dueTone, leadText } from './model/texts'
-export { rememberedCommitments } from '@/shared/store'
 export { EntryRow } from './ui/entry-row'
 export { FirstBill } from './ui/first-bill'
 export { MissingExpense } from './ui/missing-expense'

@@ -10,11 +10,6 @@ export function authorize(authorization: Authorization | undefined) {
   current = authorization
 }
 
-/** For requests that `api` does not make, such as an image's. */
-export function authHeaders(): Record<string, string> {
-  return current ? { Authorization: `Bearer ${current.token}` } : {}
-}
-
 export const api = createApiClient({
   baseUrl: API_URL,
   token: () => current?.token,

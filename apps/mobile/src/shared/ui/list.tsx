@@ -34,7 +34,10 @@ export function List<Item>({ renderRow, view, ...props }: ListProps<Item>) {
       keyboardShouldPersistTaps="handled"
       keyboardDismissMode="on-drag"
       refreshControl={usePullToRefresh(props.onRefresh)}
-      contentContainerStyle={{ paddingBottom: useTabBarInset() }}
+      contentContainerStyle={{
+        paddingBottom: useTabBarInset(),
+        flexGrow: props.items.length > 0 ? 0 : 1,
+      }}
       onEndReached={props.onEndReached}
       ListHeaderComponent={props.header}
       ListEmptyComponent={props.empty}

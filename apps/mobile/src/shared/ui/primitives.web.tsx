@@ -3,24 +3,32 @@
 import type { AriaAttributes } from 'react'
 import type { PressableProps, TextProps } from './primitives'
 
+/** The text size that the browser is set to. */
+const TEXT_SCALE = parseFloat(getComputedStyle(document.documentElement).fontSize) / 16
+
 export function BaseText(props: TextProps) {
   const {
     className,
     style,
     testID,
-    numberOfLines,
+    numberOfLines = 0,
+    maxFontSizeMultiplier,
     selectable: _,
-    maxFontSizeMultiplier: __,
     ...rest
   } = props
-  const clamp = numberOfLines === 1 ? 'text-one-line' : numberOfLines ? 'text-lines' : ''
+  const zoom = (maxFontSizeMultiplier ?? TEXT_SCALE) / TEXT_SCALE
+  const clamp = numberOfLines > 1 ? 'text-lines' : numberOfLines ? 'text-one-line' : ''
   return (
     <span
       dir="auto"
       data-testid={testID}
       aria-level={rest.role === 'heading' ? 1 : undefined}
       className={`text ${clamp} ${className}`}
-      style={clamp === 'text-lines' ? { ...style, WebkitLineClamp: numberOfLines } : style}
+      style={{
+        ...style,
+        zoom: zoom < 1 ? zoom : undefined,
+        WebkitLineClamp: numberOfLines > 1 ? numberOfLines : undefined,
+      }}
       {...(rest as AriaAttributes)}
     />
   )

@@ -5,7 +5,10 @@ import { watchSecret } from '../api/secret'
 import { restoreSession } from '../model/session'
 
 export function SessionProvider({ children }: { children: ReactNode }) {
-  useEffect(() => watchSecret(restoreSession), [])
+  useEffect(() => {
+    void restoreSession()
+    return watchSecret(restoreSession)
+  }, [])
 
   return <QueryClientProvider client={queryClient}>{children}</QueryClientProvider>
 }

@@ -25,7 +25,7 @@ export function PaidTick({ entry, paid, ...props }: Props) {
           paid ? 'border-success bg-success' : 'border-primary',
         )}
       >
-        <Icon name="checkmark" size={18} color={paid ? 'card' : 'primary'} />
+        {paid && <Icon name="checkmark" size={18} color="card" />}
       </View>
     </Pressable>
   )

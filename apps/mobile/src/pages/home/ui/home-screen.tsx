@@ -49,8 +49,10 @@ const Month = memo(function Month({ data, today }: { data: PersonalData; today: 
   return (
     <>
       <MonthSummary data={data} today={today} />
-      <BudgetBar />
       <AgendaSections agenda={agendaOf(data, today)} today={today} />
+      <BelowFold>
+        <BudgetBar />
+      </BelowFold>
     </>
   )
 })

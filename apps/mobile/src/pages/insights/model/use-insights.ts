@@ -1,10 +1,9 @@
 import { monthlyCosts, spendingByMonth } from '@dueday/domain'
 import { useIsFocused } from 'expo-router'
 import { useMemo, useState } from 'react'
-import { rememberedCommitments } from '@/entities/entry'
 import { useUser } from '@/entities/session'
 import { useToday } from '@/shared/clock'
-import { usePersonalData } from '@/shared/store'
+import { rememberedCommitments, usePersonalData } from '@/shared/store'
 
 /** A year is added up only while this tab shows, so that taps on the others do not wait for it. */
 export function useInsights() {
