@@ -23,11 +23,7 @@ function periodEntry(subscription: PayerSubscription, period: number): Entry {
 }
 
 /** The periods that begin in the range. Of an ended subscription only the paid ones count. */
-export function subscriptionEntries(
-  subscription: PayerSubscription,
-  _timeZone: string,
-  range: DateRange,
-): Entry[] {
+export function subscriptionEntries(subscription: PayerSubscription, range: DateRange): Entry[] {
   const end = isLive(subscription.state) ? Infinity : subscription.paidPeriods
   const entries: Entry[] = []
   for (let period = firstPeriodFrom(subscription, range.from); period < end; period += 1) {
@@ -38,10 +34,7 @@ export function subscriptionEntries(
   return entries
 }
 
-export function subscriptionCommitment(
-  subscription: PayerSubscription,
-  _timeZone: string,
-): Commitment | null {
+export function subscriptionCommitment(subscription: PayerSubscription): Commitment | null {
   if (!isLive(subscription.state)) return null
   const inTrial = isInTrial(subscription)
   return {

@@ -20,7 +20,7 @@ const yoga = {
 }
 const year = { from: '2027-01-01', through: '2027-04-30' }
 const dates = (changes) =>
-  subscriptionEntries({ ...yoga, ...changes }, 'UTC', year).map((e) => `${e.date} ${e.state}`)
+  subscriptionEntries({ ...yoga, ...changes }, year).map((e) => `${e.date} ${e.state}`)
 const alerts = (changes, today, until) =>
   subscriptionAlerts({ ...yoga, ...changes }, 'UTC', { today, remindFrom: today, until }).map(
     ({ day, type }) => `${day} ${type}`,
@@ -32,7 +32,7 @@ it('counts periods from the anchor, clamped to the month’s end', () => {
 
 it.each(['cancelled', 'failed'])('counts only what was paid once it is %s', (state) => {
   expect(dates({ state })).toEqual(['2027-01-31 paid'])
-  expect(subscriptionCommitment({ ...yoga, state }, 'UTC')).toBeNull()
+  expect(subscriptionCommitment({ ...yoga, state })).toBeNull()
   expect(alerts({ state }, '2027-02-01', '2027-12-31')).toEqual([])
 })
 
@@ -68,5 +68,5 @@ it.each([
   ['active', true],
   ['past_due', false],
 ])('promises an automatic payment while %s: %s', (state, automatic) => {
-  expect(subscriptionCommitment({ ...yoga, state }, 'UTC').next.automatic).toBe(automatic)
+  expect(subscriptionCommitment({ ...yoga, state }).next.automatic).toBe(automatic)
 })

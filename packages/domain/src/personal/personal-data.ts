@@ -86,7 +86,7 @@ export function entriesIn(data: PersonalData, range: DateRange, today: CalendarD
   return own
     .concat(
       data.splits.flatMap((split) => splitEntries(split, data.userId, range, today)),
-      data.subscriptions.flatMap((s) => subscriptionEntries(s, data.timeZone, range)),
+      data.subscriptions.flatMap((s) => subscriptionEntries(s, range)),
     )
     .filter(({ state }) => state !== 'skipped')
 }
@@ -96,7 +96,7 @@ export function commitmentsOf(data: PersonalData, today: CalendarDate): Commitme
   return [
     ...data.expenses.map((expense) => expenseCommitment(expense, today, splits.get(expense.id))),
     ...data.splits.flatMap((split) => splitCommitment(split, data.userId, today) ?? []),
-    ...data.subscriptions.flatMap((s) => subscriptionCommitment(s, data.timeZone) ?? []),
+    ...data.subscriptions.flatMap((s) => subscriptionCommitment(s) ?? []),
   ]
 }
 
