@@ -1,4 +1,6 @@
 import type { CalendarDate } from '@dueday/dates'
+import { sql } from 'kysely'
+import { insertMany } from './database/bulk'
 import type { Db } from './database/database'
 import { isOneOf, rowClaim, rowLock } from './database/dialect'
 import type { BudgetWatchRow } from './tables/budgets'
@@ -34,27 +36,33 @@ export function claimWokenWatches(db: Db, now: number, limit: number) {
     .execute()
 }
 
-export async function updateWatch(db: Db, { userId, ...next }: BudgetWatchRow): Promise<void> {
-  await db.updateTable('budgetWatches').set(next).where('userId', '=', userId).execute()
+export async function updateWatches(db: Db, rows: BudgetWatchRow[]): Promise<void> {
+  const replace = sql`on conflict ("userId") do update
+    set "wakeAt" = excluded."wakeAt", "heldMonth" = excluded."heldMonth"`
+  await insertMany(db, 'budgetWatches', rows, replace)
 }
 
-/** Which of the keys have been alerted, and the slots that the day's budget alerts have taken. */
-export async function findAlerted(db: Db, userId: string, keys: string[], day: CalendarDate) {
-  const occasions = await db
+type Occasion = { userId: string; day: CalendarDate; key: string }
+
+/** The `userId + key` of those that have been alerted, and the `userId + day + slot` taken. */
+export async function findAlerted(db: Db, occasions: Occasion[]) {
+  const among = (column: keyof Occasion) =>
+    isOneOf(db, column, [...new Set(occasions.map((occasion) => occasion[column]))])
+  const alerted = await db
     .selectFrom('alertedOccasions')
-    .select('key')
-    .where('userId', '=', userId)
-    .where('key', 'in', keys)
+    .select(['userId', 'key'])
+    .where(among('userId'))
+    .where(among('key'))
     .execute()
   const sent = await db
     .selectFrom('notifications')
-    .select('slot')
-    .where('userId', '=', userId)
-    .where('day', '=', day)
+    .select(['userId', 'day', 'slot'])
+    .where(among('userId'))
+    .where(among('day'))
     .where('type', '=', 'over_budget')
     .execute()
   return {
-    keys: new Set(occasions.map(({ key }) => key)),
-    slots: new Set(sent.map(({ slot }) => slot)),
+    keys: new Set(alerted.map(({ userId, key }) => userId + key)),
+    slots: new Set(sent.map(({ userId, day, slot }) => userId + day + slot)),
   }
 }

@@ -1,6 +1,7 @@
 import { LAST_DATE, monthOf } from '@dueday/dates'
 import type { Budget } from '@dueday/domain'
 import type { Db } from './database/database'
+import { isOneOf } from './database/dialect'
 import type { BudgetRow } from './tables/budgets'
 
 const toBudget = (row: BudgetRow): Budget => ({
@@ -8,8 +9,12 @@ const toBudget = (row: BudgetRow): Budget => ({
   categoryLimits: JSON.parse(row.categoryLimits),
 })
 
-export async function findBudgetsOf(db: Db, ownerId: string): Promise<Budget[]> {
-  const rows = await db.selectFrom('budgets').selectAll().where('ownerId', '=', ownerId).execute()
+export async function findBudgetsOf(db: Db, ...ownerIds: string[]): Promise<Budget[]> {
+  const rows = await db
+    .selectFrom('budgets')
+    .selectAll()
+    .where(isOneOf(db, 'ownerId', ownerIds))
+    .execute()
   return rows.map(toBudget)
 }
 

@@ -4,8 +4,12 @@ import type { Db } from './database/database'
 import { isOneOf, rowClaim } from './database/dialect'
 import type { SplitUserRow } from './tables/splits'
 
-export function findSplitUsers(db: Db, splitId: string): Promise<SplitUserRow[]> {
-  return db.selectFrom('splitUsers').selectAll().where('splitId', '=', splitId).execute()
+export function findSplitUsers(
+  db: Db,
+  by: 'splitId' | 'userId',
+  id: string,
+): Promise<SplitUserRow[]> {
+  return db.selectFrom('splitUsers').selectAll().where(by, '=', id).execute()
 }
 
 export async function upsertSplitUsers(db: Db, rows: SplitUserRow[]): Promise<void> {

@@ -177,3 +177,15 @@ test('a bill that pays itself on the last day can use the month up', async () =>
     { message: 'budgetSpent', params: { month: '2027-01' }, sentAt: '2027-02-01T00:00:00.000Z' },
   ])
 })
+
+test('users who are checked together each get their own alert', async () => {
+  const { server, owner, add } = await budgeted()
+  const other = await server.signUp('other@example.test')
+  await other.put(JANUARY, { totalLimitMinor: 100 })
+  await add(2_100_000, { startDate: '2027-02-20' })
+  await other.post('/expenses', monthlyBill({ startDate: '2027-02-20' }))
+  await server.moveClock('2027-02-03T12:00:00Z')
+  for (const user of [owner, other]) {
+    expect(await user.list('/notifications')).toMatchObject([{ message: 'budgetExceeded' }])
+  }
+})

@@ -1,10 +1,17 @@
 import type { RecordKind } from '@dueday/api'
 import { addDays, localDate, monthOf, monthRange, type CalendarMonth } from '@dueday/dates'
-import { alertSlot, budgetAlerts, budgetFor, entriesIn, type Alert } from '@dueday/domain'
+import {
+  alertSlot,
+  budgetAlerts,
+  budgetFor,
+  entriesIn,
+  type Alert,
+  type Budget,
+} from '@dueday/domain'
 import {
   claimWokenWatches,
   findAlerted,
-  updateWatch,
+  updateWatches,
   wakeWatches,
 } from '../../repository/budget-watches'
 import { findBudgetsOf } from '../../repository/budgets'
@@ -15,58 +22,82 @@ import { transact, type Work } from '../work'
 import { instantAt } from '../zones'
 import { loadPersonalData } from './personal-data'
 
-// Each user's bills are all read, so a batch is small.
-const BATCH_SIZE = 20
+const MOST_USERS = 50
+// Each user's bills are all read, so large accounts end a batch early and requests get their turn.
+const MOST_BILLS = 1000
 
 // The user's zone says which month it is.
 const COUNTED_KINDS = new Set<RecordKind>(['budget', 'expense', 'split', 'subscription', 'user'])
 
-type Watched = { id: string; timeZone: string; heldMonth: CalendarMonth | null }
+type Watched = Awaited<ReturnType<typeof claimWokenWatches>>[number]
 
 export async function followSpending({ db, now }: Work, changes: Change[]): Promise<void> {
   const userIds = changes.filter(({ kind }) => COUNTED_KINDS.has(kind)).map(({ userId }) => userId)
   if (userIds.length > 0) await wakeWatches(db, [...new Set(userIds)], now)
 }
 
-/** Raises the new alerts, one for each limit today. Returns whether any must wait for tomorrow. */
-async function raiseOrHold(work: Work, user: Watched, alerts: Alert[]): Promise<boolean> {
-  if (alerts.length === 0) return false
-  const keys = alerts.map(({ key }) => key)
-  const alerted = await findAlerted(work.db, user.id, keys, localDate(work.now, user.timeZone))
-  let held = false
-  for (const alert of alerts.filter(({ key }) => !alerted.keys.has(key))) {
-    if (alerted.slots.has(alertSlot(alert))) held = true
-    else work.alert(user.id, alert)
-    alerted.slots.add(alertSlot(alert))
-  }
-  return held
-}
-
-async function checkUser(work: Work, user: Watched): Promise<BudgetWatchRow> {
-  const budgets = await findBudgetsOf(work.db, user.id)
-  if (budgets.length === 0) return { userId: user.id, wakeAt: null, heldMonth: null }
+/** The alerts that the user's spending has earned, whether or not they have gone. */
+async function lookAt(work: Work, user: Watched, budgets: Budget[]) {
+  const today = localDate(work.now, user.timeZone)
+  const earned: { month: CalendarMonth; alert: Alert }[] = []
+  if (budgets.length === 0) return { user, today, earned, bills: 0 }
 
   const data = await loadPersonalData(work, user)
-  const today = localDate(work.now, user.timeZone)
-  const thisMonth = monthOf(today)
-  let heldMonth: CalendarMonth | null = null
   // The month that has just ended is looked at once more, as its last day may have paid itself.
-  for (const month of new Set([user.heldMonth ?? thisMonth, thisMonth])) {
+  for (const month of new Set([user.heldMonth ?? monthOf(today), monthOf(today)])) {
     const budget = budgetFor(budgets, month)
-    if (!budget) continue
-    const alerts = budgetAlerts(budget, month, entriesIn(data, monthRange(month), today))
-    if (await raiseOrHold(work, user, alerts)) heldMonth ??= month
+    const alerts = budget && budgetAlerts(budget, month, entriesIn(data, monthRange(month), today))
+    for (const alert of alerts ?? []) earned.push({ month, alert })
   }
-  const quietThrough = heldMonth ? today : monthRange(thisMonth).through
-  const wakeAt = instantAt(addDays(quietThrough, 1), 0, user.timeZone)
-  return { userId: user.id, wakeAt, heldMonth: heldMonth ?? thisMonth }
+  return { user, today, earned, bills: data.expenses.length + data.splits.length }
+}
+type Look = Awaited<ReturnType<typeof lookAt>>
+
+/** Raises the new alerts, one for each limit today. Any other waits for tomorrow. */
+function raiseOrHold(
+  work: Work,
+  { user: { id, timeZone }, today, earned }: Look,
+  alerted: Awaited<ReturnType<typeof findAlerted>>,
+): BudgetWatchRow {
+  let held: CalendarMonth | undefined
+  for (const { month, alert } of earned) {
+    if (alerted.keys.has(id + alert.key)) continue
+    const slot = id + today + alertSlot(alert)
+    if (alerted.slots.has(slot)) held ??= month
+    else work.alert(id, alert)
+    alerted.slots.add(slot)
+  }
+  const quietThrough = held ? today : monthRange(monthOf(today)).through
+  const wakeAt = instantAt(addDays(quietThrough, 1), 0, timeZone)
+  return { userId: id, wakeAt, heldMonth: held ?? monthOf(today) }
 }
 
 /** Holds the woken users' spending against their limits, and sets when to look again. */
 export function checkBudgets(context: Context): Promise<number> {
   return transact(context, async (work) => {
-    const woken = await claimWokenWatches(work.db, work.now, BATCH_SIZE)
-    for (const user of woken) await updateWatch(work.db, await checkUser(work, user))
-    return woken.length
+    const woken = await claimWokenWatches(work.db, work.now, MOST_USERS)
+    const budgets = await findBudgetsOf(work.db, ...woken.map(({ id }) => id))
+    const looks: Look[] = []
+    let bills = 0
+    for (const user of woken) {
+      const look = await lookAt(
+        work,
+        user,
+        budgets.filter(({ ownerId }) => ownerId === user.id),
+      )
+      looks.push(look)
+      bills += look.bills
+      if (bills >= MOST_BILLS) break
+    }
+
+    const occasions = looks.flatMap(({ user, today, earned }) =>
+      earned.map(({ alert }) => ({ userId: user.id, day: today, key: alert.key })),
+    )
+    const alerted = await findAlerted(work.db, occasions)
+    await updateWatches(
+      work.db,
+      looks.map((look) => raiseOrHold(work, look, alerted)),
+    )
+    return looks.length
   })
 }

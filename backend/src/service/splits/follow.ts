@@ -1,10 +1,18 @@
 import { isDeepStrictEqual } from 'node:util'
-import { billOf, followExpense, type Expense } from '@dueday/domain'
+import {
+  billOf,
+  followExpense,
+  withSeat,
+  type Expense,
+  type Seat,
+  type Split,
+} from '@dueday/domain'
 import { deleteSplit, lockSplit, lockSplitsInviting, lockSplitsOf } from '../../repository/splits'
 import type { UserRow } from '../../repository/tables/accounts'
 import type { Work } from '../work'
 import { splitToday } from './access'
 import { reachUser } from './invitations'
+import { replanUser } from './reminders'
 import { saveSplit, storeSplit } from './save'
 
 /** `expense` is `null` when it is being deleted. */
@@ -18,18 +26,21 @@ export async function followBill(work: Work, expenseId: string, expense: Expense
   if (!expense && Object.keys(split.transfers).length === 0) await deleteSplit(work.db, split.id)
 }
 
+/** A split holds its owner's zone and the names of those who joined. */
+function withProfile(split: Split, { id, timeZone, displayName: name }: UserRow): Split {
+  const isRenamed = (seat: Seat) => seat.userId === id && seat.joined && seat.name !== name
+  const moved = split.ownerId === id && split.timeZone !== timeZone ? { ...split, timeZone } : split
+  return split.seats
+    .filter(isRenamed)
+    .reduce((next, seat) => withSeat(next, seat.id, { name }), moved)
+}
+
 export async function followProfile(work: Work, before: UserRow, user: UserRow) {
   const fields = ['displayName', 'timeZone', 'reminderHour'] as const
   if (fields.every((field) => before[field] === user[field])) return
-  for (const split of await lockSplitsOf(work.db, user.id)) {
-    await storeSplit(work, split, {
-      ...split,
-      timeZone: split.ownerId === user.id ? user.timeZone : split.timeZone,
-      seats: split.seats.map((seat) =>
-        seat.userId === user.id && seat.joined ? { ...seat, name: user.displayName } : seat,
-      ),
-    })
-  }
+  const splits = await lockSplitsOf(work.db, user.id)
+  await replanUser(work, user, splits)
+  for (const split of splits) await storeSplit(work, split, withProfile(split, user))
 }
 
 export async function reachInvitee(work: Work, user: UserRow) {

@@ -7,6 +7,7 @@ import {
   upsertSplitUsers,
 } from '../../repository/split-users'
 import { findSplits } from '../../repository/splits'
+import type { UserRow } from '../../repository/tables/accounts'
 import type { SplitUserRow } from '../../repository/tables/splits'
 import { findUsers } from '../../repository/users'
 import type { Context } from '../context'
@@ -33,21 +34,26 @@ function rowFor(
   return { ...row, wakeAt: null }
 }
 
+/**
+ * An alert that is only waiting for the job is not put off by a change. Its row is written all the
+ * same, so that a job which is reading the old split at this moment looks again.
+ */
+function rowAfterChange(split: Split, user: UserRow, now: number, previous?: SplitUserRow) {
+  if (previous && (previous.wakeAt ?? Infinity) <= now) return previous
+  const { id: userId, timeZone, reminderHour } = user
+  const remindFrom = nextReminderDay(now, user)
+  return rowFor(split, { userId, timeZone, reminderHour, remindFrom }, now, addDays(remindFrom, -1))
+}
+
 /** Lists the split under each of its users, with the time of their next reminder. */
 export async function indexUsers({ db, now }: Work, split: Split, userIds: string[]) {
-  const previous = new Map((await findSplitUsers(db, split.id)).map((row) => [row.userId, row]))
-  // An alert that is only waiting for the job is not put off by the change. Its row is written all
-  // the same, so that a job which is reading the old split at this moment looks again.
-  const waiting = userIds.flatMap((id) => {
-    const row = previous.get(id)
-    return row && row.wakeAt !== null && row.wakeAt <= now ? row : []
-  })
-  const idle = userIds.filter((id) => !waiting.some(({ userId }) => userId === id))
-  const rows = (await findUsers(db, idle)).map((user) => {
-    const remindFrom = nextReminderDay(now, user)
-    return rowFor(split, { ...user, userId: user.id, remindFrom }, now, addDays(remindFrom, -1))
-  })
-  await upsertSplitUsers(db, [...rows, ...waiting])
+  const listed = await findSplitUsers(db, 'splitId', split.id)
+  const previous = new Map(listed.map((row) => [row.userId, row]))
+  const users = await findUsers(db, userIds)
+  await upsertSplitUsers(
+    db,
+    users.map((user) => rowAfterChange(split, user, now, previous.get(user.id))),
+  )
   await deleteSplitUsers(
     db,
     split.id,
@@ -55,25 +61,31 @@ export async function indexUsers({ db, now }: Work, split: Split, userIds: strin
   )
 }
 
+/** Moves one user's reminders in these splits to their present hour and zone. */
+export async function replanUser({ db, now }: Work, user: UserRow, splits: Split[]) {
+  const listed = await findSplitUsers(db, 'userId', user.id)
+  const previous = new Map(listed.map((row) => [row.splitId, row]))
+  await upsertSplitUsers(
+    db,
+    splits.map((split) => rowAfterChange(split, user, now, previous.get(split.id))),
+  )
+}
+
 /** Raises what is due for the woken members, by the rule and the keys that their phones use. */
 export function remindOfShares(context: Context): Promise<number> {
   return transact(context, async (work) => {
     const woken = await claimWokenMembers(work.db, work.now, BATCH_SIZE)
-    const splits = await findSplits(
-      work.db,
-      woken.map(({ splitId }) => splitId),
-    )
-    const rows = splits.flatMap((split) =>
-      woken
-        .filter(({ splitId }) => splitId === split.id)
-        .map((member) => {
-          const until = lastReminderDay(work.now, member)
-          const window = { ...member, today: localDate(work.now, member.timeZone), until }
-          for (const alert of splitAlerts(split, member.userId, window))
-            work.alert(member.userId, alert)
-          return rowFor(split, member, work.now, until)
-        }),
-    )
+    const found = await findSplits(work.db, [...new Set(woken.map(({ splitId }) => splitId))])
+    const splits = new Map(found.map((split) => [split.id, split]))
+    const rows = woken.flatMap((member) => {
+      const split = splits.get(member.splitId)
+      if (!split) return []
+      const { userId, remindFrom, timeZone } = member
+      const until = lastReminderDay(work.now, member)
+      const window = { today: localDate(work.now, timeZone), remindFrom, until }
+      for (const alert of splitAlerts(split, userId, window)) work.alert(userId, alert)
+      return rowFor(split, member, work.now, until)
+    })
     await upsertSplitUsers(work.db, rows)
     return woken.length
   })

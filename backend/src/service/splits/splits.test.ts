@@ -164,3 +164,15 @@ it('fills each page of splits, passing by those that are over', async () => {
   ])
   expect(second.nextCursor).toBeNull()
 })
+
+it('moves a member’s reminder to their new hour without touching the others’ phones', async () => {
+  const { server, owner, first } = await sharedRent()
+  const { cursor } = await owner.post('/sync', { cursor: 0, sentAt: 0, edits: [] })
+  await first.patch('/me', { reminderHour: 18, timeZone: 'Europe/Berlin' })
+  expect((await owner.post('/sync', { cursor, sentAt: 0, edits: [] })).changes).toEqual({})
+  await server.moveClock('2027-01-31T12:00:00Z')
+  expect((await first.list('/notifications'))[0]).toMatchObject({
+    type: 'due_soon',
+    sentAt: '2027-01-29T17:00:00.000Z',
+  })
+})
