@@ -27,8 +27,6 @@ type Options = {
   renew: boolean
 }
 
-const isImminent = ({ ringsAt }: Wanted) => ringsAt < Date.now() + SOONEST_MS
-
 /** Cancels first, so as never to pass the system's limit. */
 export async function setPending(wanted: Wanted[], { untouchedIds, renew }: Options) {
   const byId = new Map(wanted.map((notification) => [notification.id, notification]))
@@ -42,7 +40,9 @@ export async function setPending(wanted: Wanted[], { untouchedIds, renew }: Opti
     }
   }
   for (const notification of wanted) {
-    if (standing.has(notification) && (!renew || isImminent(notification))) continue
+    const left = notification.ringsAt - Date.now()
+    // One whose moment came during planning may have rung already.
+    if (left <= 0 || (standing.has(notification) && (!renew || left < SOONEST_MS))) continue
     await Notifications.scheduleNotificationAsync({
       identifier: notification.id,
       content: { ...notification.content, sound: true },

@@ -1,14 +1,12 @@
 import { inTurn, isLedger, listOf, reviewReminders, type Ledger, type Replica } from '@dueday/sync'
 import { AppState } from 'react-native'
 import { personalDataOf } from '@/shared/store'
-import { clearAll, setPending, showNow } from '../api/notifications'
-import { createChannel, readPermission } from '../api/permission'
-import { contentOf } from './content'
+import { clearAll } from '../api/notifications'
+import { readPermission } from '../api/permission'
+import { carryOut } from './carry-out'
 import { pauses, whileInSight } from './pauses'
 
 const LEDGER = 'reminders'
-/** More than this from one sync ring as one. */
-const MAX_SHOWN_AT_ONCE = 3
 /** Lets a save be drawn first, and a run of taps share one review. */
 export const REVIEW_DELAY_MS = 300
 
@@ -30,7 +28,6 @@ export function keepReminders(replica: Replica): () => void {
     const allowed = (await readPermission()) === 'granted'
     if (stopped) return
     const state = replica.getState()
-    const pause = pauses()
     const result = await reviewReminders({
       data: personalDataOf(state),
       inbox: listOf(state.records, 'notification'),
@@ -40,25 +37,16 @@ export function keepReminders(replica: Replica): () => void {
       ledger,
       firstLoad,
       allowed,
-      pause,
+      pause: pauses(),
     })
     firstLoad = !state.loaded
     // Noted first: a crash may then cost an alert, which the inbox has, but never repeats one.
     ledger = result.ledger
     await replica.writeNote(LEDGER, ledger)
 
-    const wanted = []
-    for (const { id, ringsAt, alerts } of result.schedule) {
-      wanted.push({ id, ringsAt, content: contentOf(alerts) })
-      await pause()
-    }
     const renew = wasAway
     wasAway = false
-    await createChannel()
-    await setPending(wanted, { untouchedIds: result.rungIds, renew })
-    const news = result.showNow
-    const groups = news.length > MAX_SHOWN_AT_ONCE ? [news] : news.map((alert) => [alert])
-    for (const alerts of groups) await showNow(contentOf(alerts))
+    await carryOut(result, renew)
   }
 
   async function requestReview() {

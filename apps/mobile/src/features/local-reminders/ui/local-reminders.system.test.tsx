@@ -81,9 +81,13 @@ test('a bill saved just before the app is left is scheduled without a timer', as
   expect(system.pending.size).toBe(5)
 })
 
-test('a moment that passed during planning rings at once, and holds up no other', async () => {
+test('a moment that is past or very near holds up no other, and none rings twice', async () => {
   const content = { title: 'Rent', body: 'Due', data: {} }
-  const wanted = [-500, 60_000].map((ms) => ({ id: `${ms}`, ringsAt: Date.now() + ms, content }))
+  const wanted = [-500, 500, 60_000].map((ms) => ({
+    id: `${ms}`,
+    ringsAt: Date.now() + ms,
+    content,
+  }))
   await setPending(wanted, { untouchedIds: [], renew: false })
   const delays = [...system.pending.values()].map(({ trigger }) => trigger.date - Date.now())
   expect(delays).toEqual([2000, 60_000])
