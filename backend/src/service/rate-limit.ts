@@ -1,4 +1,5 @@
 import { MINUTE_MS } from '@dueday/dates'
+import ipaddr from 'ipaddr.js'
 import { countUses, uncountUse } from '../repository/rate-limits'
 import type { Context } from './context'
 import { Refusal } from './refusal'
@@ -20,7 +21,16 @@ export interface Caller {
   client: string
 }
 
-function allowances(limit: RateLimit, { account, client }: Caller) {
+/** One IPv6 line has a whole /64 to choose its addresses from. */
+function networkOf(client: string): string {
+  if (!ipaddr.isValid(client)) return client
+  const address = ipaddr.process(client)
+  return address.toByteArray().slice(0, 8).join('.')
+}
+
+function allowances(limit: RateLimit, caller: Caller) {
+  const { account } = caller
+  const client = networkOf(caller.client)
   return [
     { key: digest(`${limit.name} pair ${account} ${client}`), most: limit.perAccountAndClient },
     { key: digest(`${limit.name} account ${account}`), most: limit.perAccount },

@@ -49,3 +49,14 @@ it('stops a code guesser, and leaves the owner both ways in', async () => {
   expect((await server.anonymous.send('POST', '/auth/login', right)).status).toBe(200)
   expect((await server.signUpVerified()).email).toBe(email)
 })
+
+it('counts an IPv6 network as one client, and IPv4 addresses apart in either form', async () => {
+  const askFrom = async (address) =>
+    (await server.client(undefined, address).send('POST', '/auth/code', { email })).status
+  for (let host = 1; host <= 6; host += 1) {
+    await askFrom(`2001:db8::${host}`)
+    await askFrom('::ffff:203.0.113.7')
+  }
+  const next = ['2001:db8::7', '203.0.113.7', '2001:db8:0:1::7', '::ffff:203.0.113.8']
+  expect(await Promise.all(next.map(askFrom))).toEqual([429, 429, 200, 200])
+})
