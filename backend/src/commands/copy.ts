@@ -4,8 +4,7 @@ import { copyToPostgres } from '../repository/transfer/to-postgres'
 import { refuseSetting, sqliteFile, type Settings } from '../settings'
 import { requireFile } from './files'
 
-/** Returns the number of rows. */
-export async function fillPostgres(url: string, file: string): Promise<number> {
+export async function fillPostgres(url: string, file: string): Promise<void> {
   const { db } = connectPostgres(url)
   return withSoleAccess(file, (source) => copyToPostgres(source, db)).finally(() => db.destroy())
 }
@@ -21,6 +20,6 @@ export async function copy(settings: Settings): Promise<void> {
   // An older server that is still running must not have its schema changed.
   await withSoleAccess(file, () => {})
   await migrateFile(file)
-  const rows = await fillPostgres(databaseUrl, file)
-  console.log(`Copied ${rows} rows. From now on, always start Dueday with this DATABASE_URL.`)
+  await fillPostgres(databaseUrl, file)
+  console.log(`Copied ${file}. From now on, always start Dueday with this DATABASE_URL.`)
 }

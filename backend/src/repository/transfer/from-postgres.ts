@@ -8,11 +8,11 @@ import { migrateFile, withSoleAccess, type SqliteFile } from './sqlite-file'
 const BATCH_ROWS = 200
 
 async function copyTable(source: Db, target: SqliteFile, table: Table): Promise<void> {
-  const { name, columns, fileColumns } = table
+  const { name, columns, holdsFiles } = table
   const values = columns.map((column) => `@${column}`).join()
   const insert = target.prepare(`insert into "${name}" (${columnList(table)}) values (${values})`)
   const cursor = sql.id(`all ${name}`)
-  const fetch = sql`fetch ${sql.lit(fileColumns.length > 0 ? 1 : BATCH_ROWS)} from ${cursor}`
+  const fetch = sql`fetch ${sql.lit(holdsFiles ? 1 : BATCH_ROWS)} from ${cursor}`
 
   await sql`
     declare ${cursor} cursor for select ${sql.raw(columnList(table))} from ${sql.table(name)}

@@ -4,8 +4,8 @@ export interface Table {
   name: string
   /** Without generated columns, which each database works out itself. */
   columns: string[]
-  /** The columns that hold files, whose rows may be megabytes long. */
-  fileColumns: string[]
+  /** Such rows may be megabytes long, so they move one at a time. */
+  holdsFiles: boolean
 }
 
 const ORDINARY_TABLES = `
@@ -34,7 +34,7 @@ export function listTables(sqlite: SqliteFile): Table[] {
     .map((name) => ({
       name,
       columns: names(COLUMNS, name, '%'),
-      fileColumns: names(COLUMNS, name, 'blob'),
+      holdsFiles: names(COLUMNS, name, 'blob').length > 0,
     }))
 }
 

@@ -6,28 +6,31 @@ import { hasTable } from './has-table'
 import { columnList, listTables, type Table } from './list-tables'
 import type { SqliteFile } from './sqlite-file'
 
-type Row = Record<string, string | number | Buffer | null>
+const BATCH_BYTES = 512 * 1024
 
-const BATCH_BYTES = 1024 * 1024
-
-function* readBatches(source: SqliteFile, table: Table): Generator<Row[]> {
-  const query = source.prepare<[], Row>(`select ${columnList(table)} from "${table.name}"`)
-  let batch: Row[] = []
+function* inBatches(rows: Iterable<never>, { columns }: Table): Generator<never[]> {
+  let batch: never[] = []
   let bytes = 0
-  for (const row of query.iterate()) {
-    // Rows travel as JSON, in which PostgreSQL reads bytes as hex.
-    for (const column of table.fileColumns) {
-      const file = row[column]
-      if (file instanceof Buffer) row[column] = `\\x${file.toString('hex')}`
-    }
+  for (const row of rows) {
     batch.push(row)
-    for (const column of table.columns) bytes += column.length + String(row[column]).length
+    for (const column of columns) bytes += column.length + String(row[column]).length
     if (bytes < BATCH_BYTES) continue
     yield batch
     batch = []
     bytes = 0
   }
   yield batch
+}
+
+async function copyTable(source: SqliteFile, target: Db, table: Table): Promise<void> {
+  // The compiler can't know a table that was found at run time.
+  const name = table.name as never
+  const rows = source.prepare<[], never>(`select ${columnList(table)} from "${name}"`).iterate()
+  if (table.holdsFiles) {
+    for (const row of rows) await target.insertInto(name).values(row).execute()
+  } else {
+    for (const batch of inBatches(rows, table)) await insertMany(target, name, batch)
+  }
 }
 
 async function refuseUnlessEmpty(target: Db, tables: Table[]): Promise<void> {
@@ -38,8 +41,8 @@ async function refuseUnlessEmpty(target: Db, tables: Table[]): Promise<void> {
   }
 }
 
-/** Gives the target the source's schema, then every row or none. Returns their number. */
-export async function copyToPostgres(source: SqliteFile, target: Db): Promise<number> {
+/** Gives the target the source's schema, then every row or none. */
+export async function copyToPostgres(source: SqliteFile, target: Db): Promise<void> {
   const tables = listTables(source)
   const all = sql.join(tables.map(({ name }) => sql.table(name)))
   // A database that is in use is not even migrated.
@@ -47,23 +50,16 @@ export async function copyToPostgres(source: SqliteFile, target: Db): Promise<nu
   const version = source.prepare<[], string>(`select max(name) from ${DEFAULT_MIGRATION_TABLE}`)
   await migrate(target, version.pluck().get())
 
-  return target.transaction().execute(async (db) => {
+  await target.transaction().execute(async (db) => {
     await sql`set local statement_timeout = 0`.execute(db)
     await sql`lock table ${all}`.execute(db)
     await refuseUnlessEmpty(db, tables)
-    let count = 0
     for (const table of tables) {
-      for (const batch of readBatches(source, table)) {
-        await insertMany(db, table.name as never, batch as never[]).catch((cause: Error) => {
-          throw new Error(`Nothing was copied, as ${table.name} failed: ${cause.message}`, {
-            cause,
-          })
-        })
-        count += batch.length
-      }
+      await copyTable(source, db, table).catch((cause: Error) => {
+        throw new Error(`Nothing was copied, as ${table.name} failed: ${cause.message}`, { cause })
+      })
     }
     // Without statistics the first queries would be planned for empty tables.
     await sql`analyze ${all}`.execute(db)
-    return count
   })
 }
