@@ -1,0 +1,73 @@
+import assert from 'node:assert/strict'
+import { setTimeout as sleep } from 'node:timers/promises'
+import { startInstallation } from '../support/installation'
+import { killDuring, setTrap } from '../support/killer'
+import type { Run, Scenario } from '../support/scenario'
+import { settle } from '../support/settle'
+import { startWorkload } from '../workload'
+
+/** What a process must have been in the middle of for its kill to count. */
+const EVIDENCE = {
+  charging: 'collection',
+  reminding: 'reminders',
+  syncing: 'transaction',
+  mailing: 'mail',
+  pushing: 'push',
+}
+type Moment = keyof typeof EVIDENCE
+
+async function killAtWork(run: Run) {
+  const { random, short, report } = run
+  const site = await startInstallation(run)
+  const size = short ? { payers: 3, households: 2 } : { payers: 15, households: 5 }
+  const { studio, writers, moveTo, check } = await startWorkload(site, run, size)
+  const { subscriptionIds } = studio
+
+  const wanted = short ? 2 : 20
+  const landed = { charging: 0, reminding: 0, syncing: 0, mailing: 0, pushing: 0 }
+  let beside = 0
+  function count(moment: Moment, activity?: string[]) {
+    if (activity?.includes(EVIDENCE[moment])) landed[moment] += 1
+    else if (activity) beside += 1
+  }
+
+  async function chargeAndKill(week: number) {
+    for (const step of ['decline', 'lost-reply', 'decline', 'lost-reply'] as const) {
+      site.outside.gateway.script(random.pick(subscriptionIds) ?? '', [step])
+    }
+    const atGateway = setTrap(site, random, 'gateway', subscriptionIds.length)
+    const atMail = setTrap(site, random, 'mail', subscriptionIds.length)
+    moveTo(week, 'monday')
+    await settle(site)
+    count('charging', await atGateway())
+    count('mailing', await atMail())
+  }
+
+  async function remindAndKill(week: number) {
+    moveTo(week, 'wednesday')
+    count('reminding', await killDuring(site, EVIDENCE.reminding, random.below(30)))
+    const atPush = setTrap(site, random, 'push', 100)
+    await settle(site)
+    count('pushing', await atPush())
+  }
+
+  async function syncAndKill() {
+    await sleep(200 + random.below(300))
+    count('syncing', await killDuring(site, EVIDENCE.syncing, 0, site.processes.slice(0, 1)))
+  }
+
+  let week = 0
+  while (Math.min(...Object.values(landed)) < wanted) {
+    week += 1
+    assert(week <= 2 * wanted + 10, `Too few kills land mid-work: ${JSON.stringify(landed)}`)
+    await chargeAndKill(week)
+    await remindAndKill(week)
+    await writers.during(syncAndKill)
+  }
+
+  const counts = Object.entries(landed).map(([moment, kills]) => `${kills} ${moment}`)
+  report(`Kills that landed mid-work: ${counts.join(', ')}. Between tasks: ${beside}`)
+  await check(week)
+}
+
+export const kills: Scenario = { name: 'kills', run: killAtWork }
