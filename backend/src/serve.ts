@@ -5,7 +5,7 @@ import { createSmtpMailer } from './gateways/mailer'
 import { startJobs } from './jobs/runner'
 import { openDatabase } from './open-database'
 import type { Context } from './service/context'
-import { refuseSetting, type Settings } from './settings'
+import type { Settings } from './settings'
 import { listen } from './transport/listen'
 import { createApi } from './transport/server'
 import { serveWebApp } from './transport/web-app'
@@ -20,10 +20,7 @@ export interface ServeOptions {
 async function startApi(context: Context, { host, port, trustProxy, publicUrl }: Settings) {
   const api = createApi(context, allRoutes, trustProxy)
   await serveWebApp(api)
-  await api.ready()
-  const listening = await listen(api, host, port).catch((error: NodeJS.ErrnoException) =>
-    refuseSetting(error.code === 'EADDRINUSE' || error.code === 'EACCES' ? 'PORT' : 'HOST', error),
-  )
+  const listening = await listen(api, host, port)
   context.publicUrl = publicUrl ?? listening.address
   return listening
 }

@@ -1,4 +1,5 @@
 import type { Socket } from 'node:net'
+import { refuseSetting } from '../settings'
 import type { Api } from './api'
 
 const SWEEP_MS = 50
@@ -6,6 +7,7 @@ const PATIENCE_MS = 20_000
 
 /** `close` takes no more requests, and resolves once those in hand are answered. */
 export async function listen(api: Api, host: string, port: number) {
+  await api.ready()
   const sockets = new Set<Socket>()
   api.server.on('connection', (socket: Socket) => {
     sockets.add(socket.once('close', () => sockets.delete(socket)))
@@ -25,5 +27,13 @@ export async function listen(api: Api, host: string, port: number) {
     clearTimeout(deadline)
   }
 
-  return { address: await api.listen({ host, port }), close }
+  const address = await api
+    .listen({ host, port })
+    .catch((error: NodeJS.ErrnoException) =>
+      refuseSetting(
+        error.code === 'EADDRINUSE' || error.code === 'EACCES' ? 'PORT' : 'HOST',
+        error,
+      ),
+    )
+  return { address, close }
 }

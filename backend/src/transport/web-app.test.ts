@@ -40,11 +40,11 @@ test.each([
 })
 
 test.each(['/app', '/app/', '/app/join/1?token=secret', '/app/service-worker.js'])(
-  '%s is checked at every visit, and guarded',
+  '%s is fetched at every visit, and guarded',
   async (url) => {
     const get = await serveBuild()
     const { statusCode, headers } = await get(url, { 'accept-encoding': 'gzip, br' })
-    expect(statusCode).toBe(200)
+    expect([statusCode, headers.etag]).toEqual([200, undefined])
     expect(headers).toMatchObject({ 'cache-control': 'no-cache', 'referrer-policy': 'no-referrer' })
     expect(headers['content-security-policy']).toContain("frame-ancestors 'self'")
   },

@@ -10,6 +10,14 @@ const BUILD = fileURLToPath(new URL('../../../apps/mobile/dist', import.meta.url
 /** The names in these folders hold a hash of the content. */
 const HASHED = /^\/app\/(?:_expo|assets)\//
 
+const SENDING = {
+  dotfiles: 'ignore',
+  preCompressed: true,
+  // Both go by a file's size and date, which some installers leave the same in every release.
+  etag: false,
+  lastModified: false,
+} as const
+
 const HEADERS = {
   vary: 'accept-encoding',
   // The session's token is in the page's storage, so no script but the app's own may run.
@@ -26,7 +34,7 @@ export async function serveWebApp(api: Api, root = BUILD): Promise<void> {
   api.get('/', (_request, reply) => reply.redirect('/app/'))
   await api.register(
     async (scope) => {
-      await scope.register(fastifyStatic, { root, dotfiles: 'ignore', preCompressed: true })
+      await scope.register(fastifyStatic, { root, ...SENDING })
       scope.addHook('onSend', async ({ url }, reply) => {
         const isForever = HASHED.test(url) && reply.statusCode < 400
         reply.header('cache-control', isForever ? 'max-age=31536000, immutable' : 'no-cache')
