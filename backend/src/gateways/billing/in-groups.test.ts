@@ -32,3 +32,14 @@ it('fails a whole group at once while the database is away', async () => {
   expect(outcomes.map(({ status }) => status)).toEqual(['rejected', 'rejected', 'rejected'])
   expect(tryWrite).toHaveBeenCalledOnce()
 })
+
+it('writes a full group beside one that is held up', async () => {
+  let release
+  const held = new Promise((resolve) => (release = resolve))
+  const write = inGroups(async (items) => (items.includes(0) ? held.then(() => items) : items))
+  const items = Array.from({ length: 600 }, (_, index) => index)
+  const calls = items.map(write)
+  expect(await calls[499]).toBe(499)
+  release()
+  expect(await Promise.all(calls)).toEqual(items)
+})

@@ -2,6 +2,7 @@ import { setImmediate as nextTurn } from 'node:timers/promises'
 import { outageBehind } from '../../repository/database/failures'
 
 const MAX_GROUP = 250
+const MAX_WRITERS = 3
 
 interface Caller<Item, Result> {
   item: Item
@@ -11,11 +12,12 @@ interface Caller<Item, Result> {
 
 /**
  * Group commit: calls made while one group is being written are written together as the next, so
- * one sync to disk serves them all. `write` gives one result for each item, or none at all.
+ * one sync to disk serves them all. Only a full group is written beside another. `write` gives one
+ * result for each item, or none at all.
  */
 export function inGroups<Item, Result>(write: (items: Item[]) => Promise<Result[] | void>) {
   const waiting: Caller<Item, Result>[] = []
-  let isWriting = false
+  let writers = 0
 
   async function serve(callers: Caller<Item, Result>[]): Promise<void> {
     try {
@@ -31,18 +33,21 @@ export function inGroups<Item, Result>(write: (items: Item[]) => Promise<Result[
     }
   }
 
+  const isWorthWriting = (otherWriters: number) => waiting.length >= (otherWriters ? MAX_GROUP : 1)
+
   async function drain(): Promise<void> {
-    isWriting = true
-    while (waiting.length > 0) {
-      await nextTurn()
+    writers += 1
+    await nextTurn()
+    while (isWorthWriting(writers - 1)) {
       await serve(waiting.splice(0, MAX_GROUP))
+      await nextTurn()
     }
-    isWriting = false
+    writers -= 1
   }
 
   return (item: Item) =>
     new Promise<Result>((resolve, reject) => {
       waiting.push({ item, resolve, reject })
-      if (!isWriting) void drain()
+      if (writers < MAX_WRITERS && isWorthWriting(writers)) void drain()
     })
 }

@@ -11,8 +11,9 @@ import { gatewayOf } from './gateway'
 import { recordOutcomes, type Outcome } from './outcomes'
 
 const MAX_CLAIM = 250
-// Two claims are in hand at most. Even if every call times out, all start before their first poll.
-const CLAIMED_FOR_A_SLOT = 5
+const MAX_IN_HAND = 1000
+// Even if every call times out, all that are in hand start before their first poll.
+const IN_HAND_FOR_A_SLOT = 10
 const LONGEST_WAIT_MS = 500
 
 /**
@@ -22,7 +23,8 @@ const LONGEST_WAIT_MS = 500
 function createCollector(context: Context) {
   const gateway = gatewayOf(context)
   const slot = pLimit(gateway.callsAtOnce)
-  const claimSize = Math.min(MAX_CLAIM, gateway.callsAtOnce * CLAIMED_FOR_A_SLOT)
+  const capacity = Math.min(MAX_IN_HAND, gateway.callsAtOnce * IN_HAND_FOR_A_SLOT)
+  const claimSize = Math.min(MAX_CLAIM, capacity / 2)
   const inHand = new Set<Promise<void>>()
   let onProgress = () => {}
 
@@ -72,8 +74,8 @@ function createCollector(context: Context) {
     /** Claims a batch if there is room for one. Returns how much work is claimed or in hand. */
     async sweep(): Promise<number> {
       const earlier = inHand.size
-      if (earlier > claimSize) {
-        await waitUntilInHand(claimSize)
+      if (earlier + claimSize > capacity) {
+        await waitUntilInHand(capacity - claimSize)
         return earlier
       }
       const { claimed, errands } = await withChanges(context, (changes) =>

@@ -35,8 +35,8 @@ export function payerView(record: SubscriptionRecord): PayerSubscription {
 
 export function subscriptionView(record: SubscriptionRecord): Subscription {
   const trialEnd = record.opening === 'trial' ? record.anchorAt : null
-  return {
-    ...payerView(record),
+  // Spreading an object into a literal this large is many times slower.
+  return Object.assign(payerView(record), {
     planId: record.planId,
     payerUserId: record.payerUserId,
     payerEmail: record.payerEmail,
@@ -49,7 +49,7 @@ export function subscriptionView(record: SubscriptionRecord): Subscription {
     retryNowFrom: optionalIso(retryNowFrom(record.retriedNowAt)),
     createdAt: iso(record.createdAt),
     endedAt: optionalIso(record.endedAt),
-  }
+  })
 }
 
 export function detailView(record: SubscriptionRecord, rows: AttemptRow[]): SubscriptionDetail {

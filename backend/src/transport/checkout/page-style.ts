@@ -14,7 +14,7 @@ body{background:var(--page);color:var(--ink);font:1rem/1.4 Outfit,system-ui,sans
 main,.card{display:grid;grid-template-columns:minmax(0,1fr)}
 main{gap:16px;max-width:440px;margin:auto;padding:16px 16px 32px}
 h1{font-size:1.25rem}
-.figure{font-size:2rem;font-weight:700;line-height:1.2}
+.figure{font-size:min(2rem,12vw);font-weight:700;line-height:1.2}
 .muted{color:var(--muted)}
 .notice{padding:12px 14px;border-radius:10px;background:var(--warning-tint);font-size:.875rem}
 .notice strong{color:var(--warning)}
