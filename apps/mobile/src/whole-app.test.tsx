@@ -6,7 +6,7 @@ import { system } from 'expo-notifications'
 import { router } from 'expo-router'
 import { act, renderRouter, screen } from 'expo-router/testing-library'
 import { setItemAsync } from 'expo-secure-store'
-import { signOut } from '@/entities/session'
+import { restoreSession, signOut } from '@/entities/session'
 import { setSessionState } from '@/entities/session/model/session-state'
 import { getStore } from '@/shared/store'
 import { settle } from '@/shared/testing/settle'
@@ -53,15 +53,19 @@ afterEach(async () => {
   act(() => setSessionState({ status: 'loading' }))
 })
 
-it('opens the record of a notification that started the app, with Home behind it', async () => {
-  const data = { alert: { topic: 'budget', refId: 'any' } }
-  system.tapped = { notification: { request: { content: { data } } } }
-  await start()
-  expect(screen).toHavePathname('/budget')
+it.each(['before', 'after'])(
+  'opens the record of a notification that started it, with the account read %s the first frame',
+  async (when) => {
+    if (when === 'before') await restoreSession()
+    const data = { alert: { topic: 'budget', refId: 'any' } }
+    system.tapped = { notification: { request: { content: { data } } } }
+    await start()
+    expect(screen).toHavePathname('/budget')
 
-  await settle(() => router.back())
-  expect(screen).toHavePathname('/')
-})
+    await settle(() => router.back())
+    expect(screen).toHavePathname('/')
+  },
+)
 
 it('opens every screen of the stored account', async () => {
   await start()

@@ -1,11 +1,13 @@
-import { monthlyCosts, spendingByMonth } from '@dueday/domain'
+import { monthlyCosts } from '@dueday/domain'
 import { useIsFocused } from 'expo-router'
 import { useMemo, useState } from 'react'
 import { useUser } from '@/entities/session'
 import { useToday } from '@/shared/clock'
 import { rememberedCommitments, usePersonalData } from '@/shared/store'
 
-/** A year is added up only while this tab shows, so that taps on the others do not wait for it. */
+export type Insights = ReturnType<typeof useInsights>
+
+/** Follows the store only while this tab shows, so that taps on the others do not wait for it. */
 export function useInsights() {
   const latest = usePersonalData()
   const [data, setData] = useState(latest)
@@ -15,8 +17,9 @@ export function useInsights() {
 
   return useMemo(
     () => ({
+      data,
+      today,
       currency,
-      months: spendingByMonth(data, currency, today),
       ...monthlyCosts(rememberedCommitments(data, today), currency),
     }),
     [data, currency, today],
