@@ -6,6 +6,7 @@ import {
   OWNER_SEAT,
   personKey,
   personName,
+  reach,
   rosterOf,
   seatById,
   vacate,
@@ -71,12 +72,12 @@ export function acceptInvitation(context: Context, userId: string, id: string, t
 }
 
 export function declineInvitation(context: Context, userId: string, id: string, token?: string) {
-  return withSplit(context, userId, id, async ({ work, split, today }) => {
+  return withSplit(context, userId, id, async ({ work, user, split, today }) => {
     const seat = answeringSeat(split, userId, token)
     // Declining cancels past shares, which someone who had accepted must not be able to do.
     if (seat.state !== 'invited')
       throw conflict('already_accepted', 'You have accepted. Leave the split instead')
-    await saveSplit(work, split, vacate(split, seat.id, 'declined', today))
+    await saveSplit(work, split, vacate(reach(split, seat.id, user), seat.id, 'declined', today))
   })
 }
 

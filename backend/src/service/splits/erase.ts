@@ -16,8 +16,9 @@ import type { Work } from '../work'
 import { splitToday } from './access'
 import { saveSplit } from './save'
 
-/** An invitation holds the address even if it never reached the account. */
+/** Closed invitations hold the address too. Unverified, it may be a stranger's, whose stay. */
 function withInvitationsOf(user: UserRow, split: Split): Split {
+  if (user.emailVerifiedAt === null) return split
   const seat = split.seats.find(({ email, userId }) => email === user.email && !userId)
   return seat ? reach(split, seat.id, user) : split
 }
