@@ -1,7 +1,7 @@
 import { addDays, laterDate, type CalendarDate } from '@dueday/dates'
 import type { Alert, AlertSubject } from './alert'
 
-export const TRIAL_ALERT_DAYS_BEFORE = [3, 2, 1]
+const TRIAL_ALERT_DAYS_BEFORE = [3, 2, 1]
 
 /** An alert that goes at the user's reminder hour on `day`. */
 export interface PlannedAlert extends Alert {

@@ -1,5 +1,6 @@
 import { describe, expect, it } from 'vitest'
-import { endSplit, erasePerson, includableDate } from './changes'
+import { endSplit, includableDate } from './changes'
+import { erasePerson } from './seats'
 import { story } from './testing/story'
 
 const [JAN, FEB, MAR] = ['2027-01-01', '2027-02-01', '2027-03-01']

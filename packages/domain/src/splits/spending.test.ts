@@ -1,5 +1,6 @@
 import { describe, expect, it } from 'vitest'
-import { splitAlerts, splitCommitment, splitEntries } from './spending'
+import { splitAlerts } from './share-alerts'
+import { splitCommitment, splitEntries } from './spending'
 import { story } from './testing/story'
 
 const [FEB, MAR] = ['2027-02-01', '2027-03-01']

@@ -1,6 +1,5 @@
 import { FIRST_DATE, laterDate, type CalendarDate, type DateRange } from '@dueday/dates'
 import type { Money } from '@dueday/money'
-import { dueAlert, type AlertWindow, type PlannedAlert } from '../alerts'
 import { datesOf } from '../date-order'
 import type { Commitment, Entry } from '../entries'
 import { balancesOf } from './balances'
@@ -8,15 +7,7 @@ import { billFields, billPrice } from './bill'
 import { excusedSeats, linesOf } from './lines'
 import { periodsFrom, periodsIn, type Period } from './periods'
 import { divide, sumOf } from './shares'
-import {
-  arrangementOn,
-  currentArrangement,
-  OWNER_SEAT,
-  personName,
-  seatById,
-  seatsOf,
-  type SplitFacts,
-} from './split'
+import { arrangementOn, currentArrangement, OWNER_SEAT, seatsOf, type SplitFacts } from './split'
 
 /** The owner's part of one due date's amount, or with no date, of the current price. */
 export function ownShare(split: SplitFacts, date: CalendarDate | null, price: Money): number {
@@ -28,7 +19,7 @@ export function ownShare(split: SplitFacts, date: CalendarDate | null, price: Mo
   return sumOf(lines.map((line) => (line.seat === OWNER_SEAT ? line.shareMinor : line.waivedMinor)))
 }
 
-function memberOf(split: SplitFacts, userId: string) {
+export function memberOf(split: SplitFacts, userId: string) {
   const seats = seatsOf(split, userId).filter(({ id, joined }) => joined && id !== OWNER_SEAT)
   return {
     hasJoined: seats.length > 0,
@@ -75,7 +66,12 @@ export function splitEntries(
 }
 
 /** The dates on which a member has something to pay, each with what is open. Lazy. */
-function* openShares(split: SplitFacts, userId: string, from: CalendarDate, today: CalendarDate) {
+export function* openShares(
+  split: SplitFacts,
+  userId: string,
+  from: CalendarDate,
+  today: CalendarDate,
+) {
   const { hasJoined, lineIn } = memberOf(split, userId)
   if (!hasJoined || split.status === 'deleted') return
   const { kept, transfers, bill } = split
@@ -115,34 +111,4 @@ export function splitCommitment(
   const { cycle, customDays, status, trialEndDate } = billFields(split.bill, today)
   const standing = { cycle, customDays, trialEndDate, status: seat ? status : 'cancelled' } as const
   return { ...payable(split, money), ...standing, next }
-}
-
-/** An accepted member's `due_soon` alerts for the shares still to come, in order of their days. */
-export function* shareDueAlerts(
-  split: SplitFacts,
-  userId: string,
-  window: Omit<AlertWindow, 'until'>,
-): Generator<PlannedAlert> {
-  if (!memberOf(split, userId).seat) return
-  const { name, reminderLeadDays } = split.bill
-  const owner = personName(seatById(split, OWNER_SEAT))
-  const from = laterDate(window.today, window.remindFrom)
-  for (const { date, amountMinor, currency } of openShares(split, userId, from, window.today)) {
-    const params = { name, owner, amountMinor, currency }
-    const subject = { topic: 'split', refId: split.id, message: 'shareDue', params } as const
-    yield* dueAlert(subject, date, reminderLeadDays, window)
-  }
-}
-
-export function splitAlerts(
-  split: SplitFacts,
-  userId: string,
-  window: AlertWindow,
-): PlannedAlert[] {
-  const alerts: PlannedAlert[] = []
-  for (const alert of shareDueAlerts(split, userId, window)) {
-    if (alert.day > window.until) break
-    alerts.push(alert)
-  }
-  return alerts
 }

@@ -1,7 +1,9 @@
 import { applyExpenseEdit, newExpense, type ExpenseEdit, type ExpenseFields } from '../../expenses'
 import { balancesOf } from '../balances'
-import { accept, arrange, followExpense, includableDate, newSplit, vacate } from '../changes'
+import { arrange, includableDate, newSplit } from '../changes'
+import { followExpense } from '../follow'
 import { periodOn } from '../periods'
+import { accept, vacate } from '../seats'
 import { isSeated, type Split, type SplitMethod } from '../split'
 import { settleLine } from '../transfers'
 
