@@ -19,6 +19,13 @@ body {
   --font-sans: Outfit, system-ui, sans-serif;
 }
 
+/* The browser's font size then scales text alone, as a phone's text size does. */
+:root {
+  --spacing: 4px;
+  --radius-xl: 12px;
+  --radius-2xl: 16px;
+}
+
 :focus-visible {
   outline: 2px solid var(--color-primary);
   outline-offset: 1px;

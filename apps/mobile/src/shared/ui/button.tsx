@@ -1,4 +1,5 @@
 import { cn } from '@/shared/lib/cn'
+import { useIsCramped } from '@/shared/lib/use-is-cramped'
 import { Icon, type IconName } from './icon'
 import { Pressable } from './pressable'
 import type { PressableProps } from './primitives'
@@ -23,6 +24,7 @@ type Props = Omit<PressableProps, 'children'> & {
 
 export function Button({ label, variant = 'primary', icon, small, busy, ...props }: Props) {
   const { ground, text, color } = VARIANTS[variant]
+  const isCramped = useIsCramped()
   return (
     <Pressable
       aria-label={label}
@@ -30,14 +32,18 @@ export function Button({ label, variant = 'primary', icon, small, busy, ...props
       {...props}
       disabled={props.disabled || busy}
       className={cn(
-        'flex-row items-center justify-center gap-2 rounded-control py-2',
+        'max-w-full flex-row items-center justify-center gap-2 rounded-control py-2',
         small ? 'min-w-11 px-3' : 'min-h-13 px-5',
         ground,
         busy && 'opacity-80',
         props.className,
       )}
     >
-      {busy ? <Spinner color={color} /> : icon && <Icon name={icon} size={18} color={color} />}
+      {busy ? (
+        <Spinner color={color} />
+      ) : (
+        icon && !isCramped && <Icon name={icon} size={18} color={color} />
+      )}
       <Text variant="strong" className={cn('shrink text-center', small && 'text-sm', text)}>
         {label}
       </Text>

@@ -1,6 +1,8 @@
 import type { CalendarDate } from '@dueday/dates'
 import { useTranslation } from 'react-i18next'
 import { View } from 'react-native'
+import { cn } from '@/shared/lib/cn'
+import { useIsCramped } from '@/shared/lib/use-is-cramped'
 import { DateInput } from './date-input'
 import { Field, type FieldProps } from './field'
 import { IconButton } from './icon-button'
@@ -17,8 +19,9 @@ export type DateFieldProps = FieldProps & {
 export function DateField(props: DateFieldProps) {
   const { label, value, onChange, clearable, testID } = props
   const { t } = useTranslation('common')
+  const isCramped = useIsCramped()
   return (
-    <Field {...props}>
+    <Field {...props} className={cn(props.className, isCramped && 'min-w-full')}>
       <View className="flex-row items-center gap-1">
         <DateInput {...props} />
         {clearable && value !== '' && (

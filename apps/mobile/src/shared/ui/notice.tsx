@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react'
 import { View } from 'react-native'
 import { cn } from '@/shared/lib/cn'
+import { useIsCramped } from '@/shared/lib/use-is-cramped'
 import { Icon, type IconName } from './icon'
 import { Text } from './text'
 import { TONES, type Tone } from './tones'
@@ -19,6 +20,7 @@ type Props = {
 export function Notice({ message, title, tone = 'primary', icon, children, testID }: Props) {
   const { ground, text, color } = TONES[tone]
   const isTrouble = tone === 'danger' || tone === 'warning'
+  const isCramped = useIsCramped()
   return (
     <View
       testID={testID}
@@ -26,7 +28,9 @@ export function Notice({ message, title, tone = 'primary', icon, children, testI
       className={cn('gap-3 rounded-2xl p-4', ground)}
     >
       <View className="flex-row gap-3">
-        <Icon name={icon ?? (isTrouble ? 'alert-circle' : 'information-circle')} color={color} />
+        {!isCramped && (
+          <Icon name={icon ?? (isTrouble ? 'alert-circle' : 'information-circle')} color={color} />
+        )}
         <View className="flex-1 gap-0.5">
           {title ? (
             <Text variant="strong" className={text}>

@@ -10,11 +10,12 @@ export type Option<Value> = { value: Value; label: string; hint?: string; leadin
 type Props = {
   option: Option<string | number>
   chosen: boolean
-  inGrid: boolean
+  columns: 1 | 3
   onPress: () => void
 }
 
-export function OptionRow({ option, chosen, inGrid, onPress }: Props) {
+export function OptionRow({ option, chosen, columns, onPress }: Props) {
+  const inGrid = columns > 1
   return (
     <Pressable
       role="radio"
@@ -23,7 +24,7 @@ export function OptionRow({ option, chosen, inGrid, onPress }: Props) {
       onPress={onPress}
       className={cn(
         'min-h-13 flex-row items-center gap-3 rounded-control px-3 py-1.5',
-        inGrid && 'flex-1 px-1.5',
+        inGrid ? 'w-[33.3%] px-1.5' : 'w-full',
         chosen && 'bg-tint',
       )}
     >

@@ -19,13 +19,11 @@ export function PickerBox({ label, error, text, placeholder, leading, icon, ...p
   return (
     <Pressable
       aria-label={text ? `${label}: ${text}` : label}
-      className={cn(frameClasses({ error }), 'grow gap-2 px-3.5')}
+      className={cn(frameClasses({ error }), 'grow gap-2 px-3.5 py-2')}
       {...props}
     >
       {leading}
-      <Text numberOfLines={1} className={cn('flex-1', !text && 'text-muted')}>
-        {text ?? placeholder}
-      </Text>
+      <Text className={cn('flex-1', !text && 'text-muted')}>{text ?? placeholder}</Text>
       <Icon name={icon} size={18} color="muted" />
     </Pressable>
   )

@@ -7,11 +7,11 @@ type Props = { title: string; action?: ReactNode; children: ReactNode; testID?: 
 export function Section({ title, action, children, testID }: Props) {
   return (
     <View testID={testID} className="gap-3">
-      <View className="flex-row items-center justify-between gap-3">
+      <View className="flex-row flex-wrap items-center justify-between gap-x-3 gap-y-2">
         <Text variant="heading" role="heading" aria-level={2} className="shrink">
           {title}
         </Text>
-        {action ? <View className="-my-2">{action}</View> : null}
+        {action ? <View className="-my-2 -mr-3 max-w-full">{action}</View> : null}
       </View>
       {children}
     </View>

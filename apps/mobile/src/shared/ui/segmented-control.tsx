@@ -20,7 +20,7 @@ export function SegmentedControl<Value extends string | number>(props: Props<Val
       role="radiogroup"
       aria-label={label}
       testID={testID}
-      className="flex-row rounded-xl bg-subtle p-0.5"
+      className="flex-row flex-wrap rounded-xl bg-subtle p-0.5"
     >
       {options.map((option) => {
         const selected = option.value === value
@@ -33,7 +33,7 @@ export function SegmentedControl<Value extends string | number>(props: Props<Val
             testID={testID && `${testID}-${option.value}`}
             onPress={() => onChange(option.value)}
             className={cn(
-              'shrink grow items-center justify-center rounded-control px-2',
+              'max-w-full grow items-center justify-center rounded-control px-2',
               selected && 'bg-card shadow-soft',
             )}
           >

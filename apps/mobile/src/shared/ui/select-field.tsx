@@ -1,4 +1,6 @@
 import { useState } from 'react'
+import { cn } from '@/shared/lib/cn'
+import { useIsCramped } from '@/shared/lib/use-is-cramped'
 import { Field, type FieldProps } from './field'
 import { PickerBox } from './picker-box'
 import { SelectSheet, type Choice } from './select-sheet'
@@ -9,8 +11,9 @@ export function SelectField<Value extends string | number>(props: Props<Value>) 
   const { label, error, placeholder, disabled, testID, options, value } = props
   const [open, setOpen] = useState(false)
   const chosen = options.find((option) => option.value === value)
+  const isCramped = useIsCramped()
   return (
-    <Field {...props}>
+    <Field {...props} className={cn(props.className, isCramped && 'min-w-full')}>
       <PickerBox
         {...{ label, error, placeholder, disabled, testID }}
         text={chosen?.label}

@@ -1,6 +1,8 @@
 import { useState } from 'react'
 import { useTranslation } from 'react-i18next'
-import { FlatList } from 'react-native'
+import { FlatList, ScrollView } from 'react-native'
+import { foldText } from '@/shared/lib/fold-text'
+import { useIsCramped } from '@/shared/lib/use-is-cramped'
 import { OptionRow, type Option } from './option-row'
 import { SearchField } from './search-field'
 import { Sheet, type SheetProps } from './sheet'
@@ -14,7 +16,7 @@ export type Choice<Value> = {
   onChange: (value: Value) => void
   searchable?: boolean
   /** Lays short options out in a grid, so that all are in view. */
-  columns?: number
+  columns?: 3
 }
 
 type Props<Value> = Choice<Value> & Pick<SheetProps, 'open' | 'onClose' | 'title' | 'testID'>
@@ -24,44 +26,57 @@ export function SelectSheet<Value extends string | number>(props: Props<Value>) 
   const { open, onClose, title, testID } = props
   return (
     <Sheet {...{ open, onClose, title }} scroll={false} testID={testID && `${testID}-sheet`}>
-      <Options {...props} />
+      {props.searchable ? <SearchableOptions {...props} /> : <Options {...props} />}
     </Sheet>
   )
 }
 
+function optionRow<Value extends string | number>(
+  props: Props<Value>,
+  option: Option<Value>,
+  columns: 1 | 3 = 1,
+) {
+  function handleChoose() {
+    props.onClose()
+    props.onChange(option.value)
+  }
+  return (
+    <OptionRow
+      key={option.value}
+      {...{ option, columns }}
+      chosen={option.value === props.value}
+      onPress={handleChoose}
+    />
+  )
+}
+
 function Options<Value extends string | number>(props: Props<Value>) {
-  const { options, value, searchable, columns = 1, onChange, onClose } = props
+  const columns = useIsCramped() ? 1 : props.columns
+  return (
+    <ScrollView className="shrink grow-0" contentContainerClassName="flex-row flex-wrap">
+      {props.options.map((option) => optionRow(props, option, columns))}
+    </ScrollView>
+  )
+}
+
+function SearchableOptions<Value extends string | number>(props: Props<Value>) {
   const { t } = useTranslation('common')
   const [search, setSearch] = useState('')
-  const wanted = search.trim().toLowerCase()
-  const matches = options.filter(
-    (option) => !wanted || `${option.label} ${option.hint ?? ''}`.toLowerCase().includes(wanted),
+  const wanted = foldText(search.trim())
+  const matches = props.options.filter(
+    (option) => !wanted || foldText(`${option.label} ${option.hint ?? ''}`).includes(wanted),
   )
-
-  function handleChoose(option: Option<Value>) {
-    onClose()
-    onChange(option.value)
-  }
-
   return (
     <>
-      {searchable && <SearchField testID="option-search" value={search} onChange={setSearch} />}
+      <SearchField testID="option-search" value={search} onChange={setSearch} />
       <FlatList
         data={matches}
-        numColumns={columns}
-        // With a search the height is fixed, so that the sheet does not jump while typing.
-        className={searchable ? 'h-96 shrink grow-0' : 'shrink grow-0'}
+        // The height is fixed, so that the sheet does not jump while typing.
+        className="h-96 shrink grow-0"
         keyboardShouldPersistTaps="handled"
         keyExtractor={(option) => String(option.value)}
         ListEmptyComponent={<Text className="py-6 text-center text-muted">{t('noMatches')}</Text>}
-        renderItem={({ item }) => (
-          <OptionRow
-            option={item}
-            chosen={item.value === value}
-            inGrid={columns > 1}
-            onPress={() => handleChoose(item)}
-          />
-        )}
+        renderItem={({ item }) => optionRow(props, item)}
       />
     </>
   )

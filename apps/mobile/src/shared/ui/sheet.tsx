@@ -1,8 +1,9 @@
 import type { ReactNode } from 'react'
 import { useTranslation } from 'react-i18next'
-import { Modal, ScrollView, View } from 'react-native'
+import { Modal, View } from 'react-native'
 import { IconButton } from './icon-button'
 import { SheetPanel } from './sheet-panel'
+import { SheetScroll } from './sheet-scroll'
 import { Text } from './text'
 import { ToastHost } from './toast-host'
 
@@ -34,7 +35,14 @@ function OpenSheet({ onClose, title, scroll = true, children, testID }: SheetPro
       <SheetPanel onClose={onClose}>
         <View testID={testID} className="shrink" onAccessibilityEscape={onClose}>
           <View className="flex-row items-center gap-2 pb-2 pl-5 pr-3">
-            <Text variant="heading" role="heading" aria-level={2} className="flex-1">
+            <Text
+              variant="heading"
+              role="heading"
+              aria-level={2}
+              numberOfLines={3}
+              maxFontSizeMultiplier={1.5}
+              className="flex-1"
+            >
               {title}
             </Text>
             <IconButton
@@ -46,13 +54,7 @@ function OpenSheet({ onClose, title, scroll = true, children, testID }: SheetPro
             />
           </View>
           {scroll ? (
-            <ScrollView
-              className="shrink grow-0"
-              contentContainerClassName="gap-4 px-5 pb-5"
-              keyboardShouldPersistTaps="handled"
-            >
-              {children}
-            </ScrollView>
+            <SheetScroll>{children}</SheetScroll>
           ) : (
             <View className="shrink gap-2 px-5 pb-3">{children}</View>
           )}

@@ -39,7 +39,13 @@ export function StackScreen(props: Props) {
           label={t('back')}
           onPress={() => goBack(backTo)}
         />
-        <Text variant="heading" role="heading" numberOfLines={1} className="flex-1">
+        <Text
+          variant="heading"
+          role="heading"
+          numberOfLines={2}
+          maxFontSizeMultiplier={1.2}
+          className="flex-1"
+        >
           {title}
         </Text>
         {actions}

@@ -13,7 +13,11 @@ const VARIANTS = {
 }
 
 // Text that is large already need not double with the system's text size.
-const MAX_SCALE: Partial<Record<keyof typeof VARIANTS, number>> = { figure: 1.2, title: 1.3 }
+const MAX_SCALE: Partial<Record<keyof typeof VARIANTS, number>> = {
+  figure: 1.2,
+  title: 1.3,
+  heading: 1.7,
+}
 
 type Props = TextProps & { variant?: keyof typeof VARIANTS }
 
