@@ -4,6 +4,7 @@ export const account = {
   showPassword: 'Show password',
   hidePassword: 'Hide password',
   passwordHint: 'At least 8 characters',
+  needsConnection: 'You’re offline, and this needs a connection.',
   notNow: 'Not now',
   openInApp: 'Open in the Dueday app',
   forInvitation: 'Sign in or create an account, and your invitation opens next.',

@@ -37,7 +37,7 @@ export const billing = {
     charge: 'Next charge {{date}}',
     retry: 'Next retry {{date}}',
     pending: 'Charge in progress',
-    access: 'Paid until {{date}}',
+    access: 'Access until {{date}}',
   },
   dashboard: {
     testMode: 'Test mode',
@@ -52,6 +52,9 @@ export const billing = {
     inCurrency: 'In {{currency}}',
     revenue: 'Revenue by month',
     revenueIn: 'Revenue by month in {{currency}}',
+    soFar: 'So far',
+    earlierMonths: 'Earlier months',
+    fewerMonths: 'Show fewer',
     growth: {
       up: 'Up {{percent}}%',
       down: 'Down {{percent}}%',
@@ -94,7 +97,7 @@ export const billing = {
     restore: 'Restore plan',
   },
   customers: {
-    search: 'Search by name or email',
+    search: 'Search customers',
     all: 'All',
     emptyTitle: 'No customers yet',
     emptyMessage: 'Share a plan’s link. People who subscribe are listed here.',
@@ -102,21 +105,23 @@ export const billing = {
     noMatch: 'No customer matches',
     clear: 'Show all customers',
   },
-  customer: {
-    title: 'Customer',
-    deleted: 'Deleted account',
-    since: 'Subscribed {{date}}',
-    attempts: 'Charge attempts',
-    noAttempts: 'Nothing has been charged yet.',
+  history: {
+    title: { provider: 'Charge attempts', payer: 'Payments' },
+    none: 'Nothing has been charged yet.',
     result: { success: 'Paid', failed: 'Failed', pending: 'Awaiting an answer' },
     cause: {
       scheduled: 'Scheduled charge',
       retry: 'Automatic retry',
-      retry_now: 'Retried by the customer',
+      retry_now: 'Manual retry',
       new_card: 'New card',
-      paid_elsewhere: 'Marked by you',
+      paid_elsewhere: 'Paid another way',
     },
     period: '{{cause}} for {{date}}',
+  },
+  customer: {
+    title: 'Customer',
+    deleted: 'Deleted account',
+    since: 'Subscribed {{date}}',
     paidElsewhere: {
       action: 'Paid another way',
       title: 'Mark {{amount}} as paid?',

@@ -1,5 +1,4 @@
 export const payer = {
-  offline: 'Payments and changes need a connection.',
   updateCard: 'Update card',
   per: { weekly: 'a week', monthly: 'a month', quarterly: 'a quarter', yearly: 'a year' },
   state: {
@@ -65,6 +64,7 @@ export const payer = {
   detail: {
     title: 'Subscription',
     since: 'Subscribed on {{date}}',
+    noHistory: 'Your payments are listed here when there is a connection.',
     failedTitle: 'Every retry was declined',
     failedMessage: 'Your card won’t be charged again. To carry on, subscribe with another card.',
     again: 'Subscribe again',

@@ -3,7 +3,6 @@ export const splits = {
   someone: 'Former member',
   people_one: '{{count}} person',
   people_other: '{{count}} people',
-  offline: 'You’re offline. Changing a split needs a connection.',
   method: { equal: 'Equal', percent: 'Percent', fixed: 'Fixed' },
   line: {
     paid: 'Paid',
@@ -81,6 +80,7 @@ export const splits = {
     email: 'Email address',
     percent: 'Percentage',
     fixed: 'Share',
+    standing: '{{date}}: {{status}}',
     emailExample: 'name@example.com',
     add: 'Add a person',
     remove: 'Remove {{person}}',

@@ -1,5 +1,4 @@
 export * from './api/commands'
 export { accessEnd, nextText } from './model/texts'
-export { PaymentsOfflineHint } from './ui/payments-offline-hint'
 export { PlanHeader } from './ui/plan-header'
 export { StandingBadge } from './ui/standing-badge'

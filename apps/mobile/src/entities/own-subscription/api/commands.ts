@@ -18,6 +18,8 @@ export const openCheckout = (body: CheckoutRequest) => unwrap(api.POST('/checkou
 
 export const readCheckout = (id: string) => unwrap(api.GET('/checkouts/{id}', byId(id)))
 
+export const readOwnSubscription = (id: string) => unwrap(api.GET('/subscriptions/{id}', byId(id)))
+
 export const retryCharge = (id: string) =>
   unwrap(api.POST('/subscriptions/{id}/retry', byId(id))).finally(syncNow)
 

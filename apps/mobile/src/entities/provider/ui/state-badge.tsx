@@ -13,6 +13,11 @@ const TONE_OF = {
 export function StateBadge({ state, testID }: { state: SubscriptionState; testID?: string }) {
   const { t } = useTranslation('billing')
   return (
-    <Badge testID={testID} className="self-end" tone={TONE_OF[state]} label={t(`state.${state}`)} />
+    <Badge
+      testID={testID}
+      className="self-auto"
+      tone={TONE_OF[state]}
+      label={t(`state.${state}`)}
+    />
   )
 }

@@ -37,11 +37,13 @@ function dealingsIn(split: SplitView, userId: string, now: number) {
   return amounts ? [{ person: seatById(split, OWNER_SEAT), amounts }] : []
 }
 
+const alphabet = new Intl.Collator()
+
 export function overviewOf(views: SplitView[], userId: string, now: number): Overview {
   const isInvitation = (split: SplitView) => seatsOf(split, userId).at(-1)?.state === 'invited'
   const current = views
     .filter((split) => concernsUser(split, userId, localDate(now, split.timeZone)))
-    .sort((a, b) => a.bill.name.localeCompare(b.bill.name))
+    .sort((a, b) => alphabet.compare(a.bill.name, b.bill.name))
   const splits = current.filter((split) => !isInvitation(split))
 
   const byPerson = new Map<string, Dealing>()

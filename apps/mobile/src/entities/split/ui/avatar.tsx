@@ -1,14 +1,14 @@
-import { useWindowDimensions, View } from 'react-native'
+import { View } from 'react-native'
 import { cn } from '@/shared/lib/cn'
+import { useIsNarrowerThan } from '@/shared/lib/text-room'
 import { Text } from '@/shared/ui/text'
 
 const ROOMY_WIDTH = 350
 
 /** A person's initial. It is an outline until they have joined, and after they have gone. */
 export function Avatar({ name, outlined }: { name: string; outlined?: boolean }) {
-  const { width, fontScale } = useWindowDimensions()
   // On a small phone, or with large text, the name needs the room more.
-  if (width / fontScale < ROOMY_WIDTH) return null
+  if (useIsNarrowerThan(ROOMY_WIDTH)) return null
   const [initial = '?'] = name.trim()
   return (
     <View

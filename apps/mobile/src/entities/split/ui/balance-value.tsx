@@ -1,5 +1,5 @@
 import type { Money } from '@dueday/money'
-import { View } from 'react-native'
+import { Fragment } from 'react'
 import { Text } from '@/shared/ui/text'
 import { amountsText } from '../model/texts'
 
@@ -8,9 +8,9 @@ type Props = { amounts: Money[]; positive: string; negative: string }
 /** A balance at the end of a row. The words under each amount say which way it goes. */
 export function BalanceValue({ amounts, positive, negative }: Props) {
   return amounts.map((one) => (
-    <View key={one.currency} className="items-end">
+    <Fragment key={one.currency}>
       <Text variant="strong">{amountsText([one])}</Text>
       <Text variant="caption">{one.amountMinor > 0 ? positive : negative}</Text>
-    </View>
+    </Fragment>
   ))
 }

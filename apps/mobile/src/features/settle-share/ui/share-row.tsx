@@ -79,7 +79,7 @@ export function ShareRow({ split, period, line, person }: Props) {
       />
       {open && (
         <ShareSheet
-          title={`${name} · ${date}`}
+          title={`${date} · ${name}`}
           {...{ share, line, isOwner }}
           currency={period.currency}
           onClose={() => setOpen(false)}

@@ -12,6 +12,7 @@ import { fieldProps, submitForm } from '@/shared/lib/forms'
 import { goBack } from '@/shared/lib/go-back'
 import { money } from '@/shared/lib/money'
 import { showToast } from '@/shared/lib/toasts'
+import { useIsCramped } from '@/shared/lib/use-is-cramped'
 import { FormSubmit } from '@/shared/ui/form-submit'
 import { MoneyField } from '@/shared/ui/money-field'
 import { Notice } from '@/shared/ui/notice'
@@ -20,6 +21,7 @@ import { StackScreen } from '@/shared/ui/stack-screen'
 import { Text } from '@/shared/ui/text'
 import { useLeaveGuard } from '@/shared/ui/use-leave-guard'
 import { limitsSchema, limitTexts } from '../model/limits-form'
+import { RemoveBudgetButton } from './remove-budget-button'
 
 export function BudgetForm({ currency }: { currency: string }) {
   const { t } = useTranslation('budget')
@@ -33,12 +35,17 @@ export function BudgetForm({ currency }: { currency: string }) {
   })
   const { leaveSheet, allowLeave } = useLeaveGuard(form.formState.isDirty)
 
-  const handleSubmit = submitForm(form, async (limits) => {
-    await saveBudget(month, limits)
+  const isCramped = useIsCramped()
+
+  function leave(done: 'saved' | 'removed') {
     allowLeave()
     goBack()
-    showToast(t('editor.saved'))
-  })
+    showToast(t(`editor.${done}`))
+  }
+
+  const handleSubmit = submitForm(form, (limits) =>
+    saveBudget(month, limits).then(() => leave('saved')),
+  )
 
   const limitField = (scope: BudgetScope, label: string) => (
     <Controller
@@ -79,11 +86,16 @@ export function BudgetForm({ currency }: { currency: string }) {
       <Section title={t('editor.categories')}>
         {categories.map(({ value, label, leading }) => (
           <View key={value} className="flex-row gap-3">
-            <View className="pt-9">{leading}</View>
+            {!isCramped && <View className="pt-9">{leading}</View>}
             <View className="flex-1">{limitField(value, label)}</View>
           </View>
         ))}
       </Section>
+      <RemoveBudgetButton
+        month={month}
+        offered={Boolean(budget)}
+        onRemoved={() => leave('removed')}
+      />
       {leaveSheet}
     </StackScreen>
   )

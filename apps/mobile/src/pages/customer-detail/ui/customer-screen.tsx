@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next'
 import { useCustomer } from '@/entities/provider'
 import { QueryState } from '@/shared/ui/query-state'
 import { StackScreen } from '@/shared/ui/stack-screen'
-import { Attempts } from './attempts'
+import { ChargeHistory } from '@/widgets/charge-history'
 import { CustomerAction } from './customer-action'
 import { CustomerHeader } from './customer-header'
 
@@ -27,8 +27,8 @@ export function CustomerScreen() {
               customer={customer}
               offered={customer.state === 'past_due' && !customer.chargePending}
             />
-            <Attempts customer={customer} />
             <CustomerAction kind="cancel" customer={customer} offered={isLive(customer.state)} />
+            <ChargeHistory subscription={customer} reader="provider" />
           </>
         )}
       </QueryState>

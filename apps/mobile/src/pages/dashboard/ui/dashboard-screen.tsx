@@ -5,6 +5,7 @@ import { Badge } from '@/shared/ui/badge'
 import { EmptyState } from '@/shared/ui/empty-state'
 import { QueryState } from '@/shared/ui/query-state'
 import { TabScreen } from '@/shared/ui/tab-screen'
+import { InboxButton } from '@/widgets/inbox-button'
 import { Figures, OtherCurrency } from './figures'
 import { LatestSettlements } from './latest-settlements'
 import { Retries } from './retries'
@@ -17,6 +18,7 @@ export function DashboardScreen() {
     <TabScreen
       testID="dashboard-screen"
       title={t('common:tabs.dashboard')}
+      actions={<InboxButton />}
       onRefresh={() => query.refetch({ throwOnError: true })}
     >
       {query.data?.testMode && (
@@ -51,10 +53,10 @@ function Books({ dashboard }: { dashboard: Dashboard }) {
       <Figures dashboard={dashboard} />
       <Retries dashboard={dashboard} />
       <Revenue title={t('dashboard.revenue')} figures={dashboard} />
+      <LatestSettlements settlements={dashboard.settlements} />
       {dashboard.otherCurrencies.map((figures) => (
         <OtherCurrency key={figures.currency} figures={figures} />
       ))}
-      <LatestSettlements settlements={dashboard.settlements} />
     </>
   )
 }

@@ -2,6 +2,7 @@ import type { CurrencyFigures, Dashboard } from '@dueday/api'
 import { useTranslation } from 'react-i18next'
 import { View } from 'react-native'
 import { money } from '@/shared/lib/money'
+import { useIsCramped } from '@/shared/lib/use-is-cramped'
 import { Card } from '@/shared/ui/card'
 import { MoneyFigure } from '@/shared/ui/money-figure'
 import { Row } from '@/shared/ui/row'
@@ -12,6 +13,7 @@ import { Revenue } from './revenue'
 export function Figures({ dashboard }: { dashboard: Dashboard }) {
   const { t } = useTranslation('billing')
   const { currency } = dashboard
+  const isCramped = useIsCramped()
   const tiles = {
     activeCustomers: String(dashboard.activeCustomers),
     mrr: money.format(dashboard.mrrMinor, currency),
@@ -21,7 +23,7 @@ export function Figures({ dashboard }: { dashboard: Dashboard }) {
   return (
     <View className="gap-4">
       <View>
-        <Text variant="muted">{t('dashboard.collected')}</Text>
+        <Text className="text-muted">{t('dashboard.collected')}</Text>
         <MoneyFigure
           testID="collected"
           amountMinor={dashboard.collectedThisMonthMinor}
@@ -30,7 +32,7 @@ export function Figures({ dashboard }: { dashboard: Dashboard }) {
       </View>
       <View className="flex-row flex-wrap gap-3">
         {(Object.keys(tiles) as (keyof typeof tiles)[]).map((name) => (
-          <Card key={name} className="grow basis-2/5 gap-0.5">
+          <Card key={name} className={isCramped ? 'w-full' : 'grow basis-2/5 gap-0.5'}>
             <Text testID={`figure-${name}`} variant={tiles[name].length > 10 ? 'label' : 'heading'}>
               {tiles[name]}
             </Text>
@@ -55,7 +57,7 @@ export function OtherCurrency({ figures }: { figures: CurrencyFigures }) {
   const { currency } = figures
   return (
     <>
-      <Section title={t('dashboard.inCurrency', { currency })}>
+      <Section testID={`figures-${currency}`} title={t('dashboard.inCurrency', { currency })}>
         <Card rows>
           {AMOUNTS.map(([name, field]) => (
             <Row

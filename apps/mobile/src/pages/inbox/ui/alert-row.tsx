@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next'
 import { View } from 'react-native'
 import { LOCALE } from '@/shared/config/device'
 import { dates } from '@/shared/lib/dates'
+import { useIsCramped } from '@/shared/lib/use-is-cramped'
 import { IconCircle } from '@/shared/ui/icon'
 import { Pressable } from '@/shared/ui/pressable'
 import { Text } from '@/shared/ui/text'
@@ -14,13 +15,14 @@ export function AlertRow({ alert, onPress }: { alert: Notification; onPress: () 
   const { title, body } = describeAlert(i18n, alert, LOCALE)
   // A newer server may send a type that this app has no icon for.
   const icon = ALERT_ICONS[alert.type] ?? { name: 'notifications' }
+  const isCramped = useIsCramped()
   return (
     <Pressable
       testID={`alert-${alert.type}`}
       onPress={onPress}
       className="flex-row gap-3 px-4 py-3"
     >
-      <IconCircle {...icon} />
+      {!isCramped && <IconCircle {...icon} />}
       <View className="flex-1 gap-0.5">
         <Text className={alert.read ? undefined : 'font-semibold'}>{title}</Text>
         <Text variant="muted">{body}</Text>

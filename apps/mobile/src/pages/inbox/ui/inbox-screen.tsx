@@ -1,14 +1,13 @@
 import { useTranslation } from 'react-i18next'
-import { FlatList } from 'react-native'
 import { markRead, useNotifications } from '@/entities/notification'
 import { useAction } from '@/shared/lib/use-action'
 import { syncNow, useStoreStatus } from '@/shared/store'
 import { Button } from '@/shared/ui/button'
 import { EmptyState } from '@/shared/ui/empty-state'
+import { List } from '@/shared/ui/list'
 import { ErrorState } from '@/shared/ui/query-state'
 import { Loading } from '@/shared/ui/spinner'
 import { StackScreen } from '@/shared/ui/stack-screen'
-import { usePullToRefresh } from '@/shared/ui/use-pull-to-refresh'
 import { useOpenAlert } from '../model/use-open-alert'
 import { AlertRow } from './alert-row'
 
@@ -17,7 +16,6 @@ export function InboxScreen() {
   const alerts = useNotifications()
   const status = useStoreStatus()
   const openAlert = useOpenAlert()
-  const refreshControl = usePullToRefresh(syncNow)
   const unreadIds = alerts.filter((alert) => !alert.read).map((alert) => alert.id)
   const markAllRead = useAction(() => markRead(unreadIds))
 
@@ -38,12 +36,12 @@ export function InboxScreen() {
         )
       }
     >
-      <FlatList
-        data={alerts}
-        refreshControl={refreshControl}
-        contentContainerClassName="grow pb-6"
-        renderItem={({ item }) => <AlertRow alert={item} onPress={() => openAlert(item)} />}
-        ListEmptyComponent={
+      <List
+        items={alerts}
+        keyOf={({ id }) => id}
+        onRefresh={syncNow}
+        renderRow={(item) => <AlertRow alert={item} onPress={() => openAlert(item)} />}
+        empty={
           status === 'ready' ? (
             <EmptyState
               testID="inbox-empty"

@@ -1,17 +1,16 @@
 import type { Invitation } from '@dueday/api'
-import { useState } from 'react'
 import { useTranslation } from 'react-i18next'
-import { answerInvitation, OfflineHint } from '@/entities/split'
+import { answerInvitation } from '@/entities/split'
 import { goBack } from '@/shared/lib/go-back'
 import { showToast } from '@/shared/lib/toasts'
-import { ConfirmSheet } from '@/shared/ui/confirm-sheet'
+import { ConfirmButton } from '@/shared/ui/confirm-button'
+import { OfflineHint } from '@/shared/ui/offline-hint'
 import { OnlineButton } from '@/shared/ui/online-button'
 
 type Props = { id: string; token?: string; invitation: Invitation }
 
 export function AnswerButtons({ id, token, invitation: { name, ownerName } }: Props) {
   const { t } = useTranslation('splits')
-  const [declining, setDeclining] = useState(false)
 
   // The screen leads on to the split by itself, once the store shows the seat as accepted.
   async function handleAccept() {
@@ -29,20 +28,14 @@ export function AnswerButtons({ id, token, invitation: { name, ownerName } }: Pr
     <>
       <OfflineHint />
       <OnlineButton testID="accept" label={t('join.accept')} action={handleAccept} />
-      <OnlineButton
+      <ConfirmButton
+        destructive
         testID="decline"
         variant="ghost"
         label={t('join.decline')}
-        action={() => setDeclining(true)}
-      />
-      <ConfirmSheet
-        destructive
-        open={declining}
         title={t('join.declineTitle', { name })}
         message={t('join.declineMessage', { owner: ownerName })}
-        confirmLabel={t('join.decline')}
         onConfirm={handleDecline}
-        onClose={() => setDeclining(false)}
       />
     </>
   )

@@ -8,6 +8,7 @@ import { submitForm } from '@/shared/lib/forms'
 import { showToast } from '@/shared/lib/toasts'
 import { FormSubmit } from '@/shared/ui/form-submit'
 import { FormTextField } from '@/shared/ui/form-text-field'
+import { Notice } from '@/shared/ui/notice'
 import { useLeaveGuard } from '@/shared/ui/use-leave-guard'
 import { planFormSchema, type PlanValues } from '../model/plan-values'
 import { PriceFields } from './price-fields'
@@ -39,7 +40,16 @@ export function PlanForm({ values, locked = false, save, onSaved }: Props) {
   return (
     <View className="gap-4">
       <FormTextField control={control} name="name" testID="plan-name" label={t('plan.name')} />
-      <PriceFields control={control} locked={locked} />
+      {locked ? (
+        <Notice
+          testID="price-locked"
+          tone="neutral"
+          icon="lock-closed"
+          message={t('plan.locked')}
+        />
+      ) : (
+        <PriceFields control={control} />
+      )}
       <FormTextField
         control={control}
         name="trialDays"

@@ -3,9 +3,10 @@ import { listedThrough, seatsOf, splitCommitment, type Entry, type SplitView } f
 import { useMemo } from 'react'
 import { useTranslation } from 'react-i18next'
 import { useUser } from '@/entities/session'
-import { amountsText, OfflineHint } from '@/entities/split'
+import { amountsText } from '@/entities/split'
 import { setShare } from '@/features/settle-share'
 import { dates } from '@/shared/lib/dates'
+import { OfflineHint } from '@/shared/ui/offline-hint'
 import { OnlineButton } from '@/shared/ui/online-button'
 
 /** A member's oldest open share, up to the coming date: a second tap must not pay months ahead. */

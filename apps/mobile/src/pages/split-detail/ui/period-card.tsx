@@ -34,18 +34,20 @@ export function PeriodCard({ split, period, today, startsOpen }: Props) {
         className="flex-row items-center gap-2 py-2.5"
         onPress={() => setOpen(!open)}
       >
-        <View className="flex-1">
-          <Text variant="strong">{dates.format(period.date)}</Text>
-          <Text variant="muted">{isSkipped ? t('detail.skipped') : amountsText([period])}</Text>
+        <View className="flex-1 flex-row flex-wrap items-center justify-between gap-x-2 gap-y-1">
+          <View className="max-w-full">
+            <Text variant="strong">{dates.format(period.date)}</Text>
+            <Text variant="muted">{isSkipped ? t('detail.skipped') : amountsText([period])}</Text>
+          </View>
+          {shares.length > 0 && !isSkipped && (
+            <Badge
+              className="self-center"
+              tone={allPaid ? 'success' : isLate ? 'danger' : 'neutral'}
+              icon={allPaid ? 'checkmark' : isLate ? 'alert-circle' : undefined}
+              label={t('detail.paidCount', { paid, count: shares.length })}
+            />
+          )}
         </View>
-        {shares.length > 0 && !isSkipped && (
-          <Badge
-            className="self-center"
-            tone={allPaid ? 'success' : isLate ? 'danger' : 'neutral'}
-            icon={allPaid ? 'checkmark' : isLate ? 'alert-circle' : undefined}
-            label={t('detail.paidCount', { paid, count: shares.length })}
-          />
-        )}
         <Icon name={open ? 'chevron-up' : 'chevron-down'} size={18} color="muted" />
       </Pressable>
       {open && (

@@ -8,6 +8,7 @@ import { Avatar } from '@/entities/split'
 import { cn } from '@/shared/lib/cn'
 import { money } from '@/shared/lib/money'
 import { IconButton } from '@/shared/ui/icon-button'
+import { Row } from '@/shared/ui/row'
 import { Text } from '@/shared/ui/text'
 import { TextField } from '@/shared/ui/text-field'
 import type { MemberReview } from '../model/review'
@@ -21,13 +22,15 @@ type Props = {
   name: string | null
   method: SplitMethod
   currency: string
+  /** Whether they have paid. */
+  standing?: string
   review: MemberReview | undefined
   onEmailDone: () => void
   onRemove: () => void
 }
 
 export function MemberFields(props: Props) {
-  const { control, index, name, method, currency, review, onEmailDone, onRemove } = props
+  const { control, index, name, method, currency, standing, review, onEmailDone, onRemove } = props
   const { t } = useTranslation('splits')
   const { field } = useController({ control, name: `members.${index}.email` })
   // An address is unfinished while it is first typed, which is no mistake yet.
@@ -55,7 +58,7 @@ export function MemberFields(props: Props) {
   }
 
   return (
-    <View className={cn('gap-2 py-3', index > 0 && 'border-t border-subtle')}>
+    <View className={cn(isNew && 'pt-3', index > 0 && 'border-t border-subtle')}>
       {isNew && (
         <TextField
           ref={field.ref}
@@ -75,26 +78,25 @@ export function MemberFields(props: Props) {
       )}
       {method === 'equal' ? (
         share !== null && (
-          <View className="flex-row items-center gap-3">
-            {!isNew && <Avatar name={name} />}
-            <Text
-              numberOfLines={2}
-              className={cn('min-w-0 flex-1', isNew ? 'text-muted' : 'font-medium')}
-            >
-              {isNew ? t('setup.fixed') : person}
-            </Text>
-            <Text testID={`share-${index}`} variant="strong">
-              {share}
-            </Text>
-            {removeSlot}
-          </View>
+          <Row
+            leading={!isNew && <Avatar name={name} />}
+            title={isNew ? t('setup.fixed') : person}
+            subtitle={standing}
+            value={
+              <Text testID={`share-${index}`} variant="strong">
+                {share}
+              </Text>
+            }
+            action={removeSlot}
+          />
         )
       ) : (
-        <View className="flex-row gap-3">
+        <View className="flex-row gap-3 py-3">
           <WeightField
             key={method}
             {...{ control, index, method, currency, person, share }}
             label={isNew ? t(`setup.${method}`) : person}
+            standing={standing}
             error={review?.weightError}
           />
           <View className="pt-7">{removeSlot}</View>

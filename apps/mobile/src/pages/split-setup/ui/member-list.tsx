@@ -24,7 +24,9 @@ export function divideEvenly(form: Form, method: 'percent' | 'fixed', price: Mon
   }
 }
 
-export function MemberList({ form, review, price }: { form: Form; review: Review; price: Money }) {
+type Props = { form: Form; review: Review; price: Money; standings: Map<string, string> }
+
+export function MemberList({ form, review, price, standings }: Props) {
   const { t } = useTranslation('splits')
   const { control } = form
   const { fields, append, insert, remove } = useFieldArray({ control, name: 'members' })
@@ -48,11 +50,12 @@ export function MemberList({ form, review, price }: { form: Form; review: Review
   return (
     <Section title={t('setup.people')}>
       <Card rows>
-        {fields.map(({ id, name }, index) => (
+        {fields.map(({ id, name, email }, index) => (
           <MemberFields
             key={id}
             {...{ control, index, name, method }}
             currency={price.currency}
+            standing={standings.get(email)}
             review={review.members[index]}
             onEmailDone={() => handleEmailDone(index)}
             onRemove={() => remove(index)}

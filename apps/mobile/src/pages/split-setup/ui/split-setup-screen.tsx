@@ -31,6 +31,7 @@ import { SwitchRow } from '@/shared/ui/switch-row'
 import { Text } from '@/shared/ui/text'
 import { useLeaveGuard } from '@/shared/ui/use-leave-guard'
 import { reviewSplit } from '../model/review'
+import { standingsIn } from '../model/standings'
 import { useSaveSplit } from '../model/use-save-split'
 import { initialValues, type SplitValues } from '../model/values'
 import { divideEvenly, MemberList } from './member-list'
@@ -99,7 +100,7 @@ function SplitForm({ expense, split }: { expense: Expense; split?: SplitView }) 
         />
         <Text variant="muted">{t(`setup.methodHint.${values.method}`)}</Text>
       </View>
-      <MemberList {...{ form, review, price }} />
+      <MemberList {...{ form, review, price }} standings={standingsIn(split, today)} />
       {removed.length > 0 && (
         <Notice
           tone="warning"

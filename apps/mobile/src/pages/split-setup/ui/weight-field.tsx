@@ -3,6 +3,7 @@ import { useController, type Control } from 'react-hook-form'
 import { useTranslation } from 'react-i18next'
 import { View } from 'react-native'
 import { Text } from '@/shared/ui/text'
+import { useIsCramped } from '@/shared/lib/use-is-cramped'
 import { TextField } from '@/shared/ui/text-field'
 import type { SplitValues } from '../model/values'
 
@@ -15,17 +16,27 @@ type Props = {
   person: string
   /** What the typed text comes to. */
   share: string | null
+  standing?: string
   error?: string
 }
 
 /** A longer amount would crowd out the typed text, and goes under the field. */
 const LONGEST_INSIDE = 9
 
-export function WeightField({ control, index, method, currency, person, share, ...props }: Props) {
+export function WeightField({
+  control,
+  index,
+  method,
+  currency,
+  person,
+  share,
+  standing,
+  ...props
+}: Props) {
   const { t } = useTranslation('splits')
   const { field } = useController({ control, name: `members.${index}.${method}` })
   const isPercent = method === 'percent'
-  const inside = share && share.length <= LONGEST_INSIDE ? share : null
+  const inside = !useIsCramped() && share && share.length <= LONGEST_INSIDE ? share : null
   return (
     <TextField
       {...props}
@@ -36,7 +47,7 @@ export function WeightField({ control, index, method, currency, person, share, .
       inputMode={isPercent || decimalsOf(currency) > 0 ? 'decimal' : 'numeric'}
       autoComplete="off"
       value={field.value}
-      hint={inside ? undefined : (share ?? undefined)}
+      hint={[!inside && share, standing].filter(Boolean).join(' · ')}
       trailing={
         <View className="flex-row items-center gap-2 pr-3.5">
           <Text className="text-muted">

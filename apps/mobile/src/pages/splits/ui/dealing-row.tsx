@@ -28,7 +28,7 @@ export function DealingRow({ dealing: { person, amounts, splits } }: { dealing: 
         leading={<Avatar name={name} />}
         title={name}
         subtitle={
-          <Text variant="muted" numberOfLines={1}>
+          <Text variant="muted" numberOfLines={2}>
             {splits.map(({ split }) => split.bill.name).join(', ')}
           </Text>
         }

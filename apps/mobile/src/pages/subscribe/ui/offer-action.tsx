@@ -1,8 +1,8 @@
 import type { PlanOffer } from '@dueday/api'
 import { router } from 'expo-router'
 import { useTranslation } from 'react-i18next'
-import { PaymentsOfflineHint } from '@/entities/own-subscription'
 import { Button } from '@/shared/ui/button'
+import { OfflineHint } from '@/shared/ui/offline-hint'
 import { OnlineButton } from '@/shared/ui/online-button'
 
 export function OfferAction({ offer: { id, subscriptionId } }: { offer: PlanOffer }) {
@@ -18,7 +18,7 @@ export function OfferAction({ offer: { id, subscriptionId } }: { offer: PlanOffe
   }
   return (
     <>
-      <PaymentsOfflineHint />
+      <OfflineHint />
       <OnlineButton
         testID="to-checkout"
         label={t('offer.continue')}

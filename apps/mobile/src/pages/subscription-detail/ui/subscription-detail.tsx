@@ -3,20 +3,17 @@ import { isLive } from '@dueday/domain'
 import { router } from 'expo-router'
 import { useTranslation } from 'react-i18next'
 import { View } from 'react-native'
-import {
-  nextText,
-  PaymentsOfflineHint,
-  PlanHeader,
-  StandingBadge,
-} from '@/entities/own-subscription'
+import { nextText, PlanHeader, StandingBadge } from '@/entities/own-subscription'
+import { CancelButton } from '@/features/cancel-subscription'
 import { now } from '@/shared/clock'
 import { dates } from '@/shared/lib/dates'
 import { Card } from '@/shared/ui/card'
 import { Notice } from '@/shared/ui/notice'
+import { OfflineHint } from '@/shared/ui/offline-hint'
 import { OnlineButton } from '@/shared/ui/online-button'
 import { Text } from '@/shared/ui/text'
 import { PastDueCards } from '@/widgets/past-due'
-import { CancelButton } from './cancel-button'
+import { OwnCharges } from './own-charges'
 
 export function SubscriptionDetail({ subscription }: { subscription: Subscription }) {
   const { t } = useTranslation('payer')
@@ -30,15 +27,17 @@ export function SubscriptionDetail({ subscription }: { subscription: Subscriptio
       )}
       <Card className="gap-2">
         <StandingBadge subscription={subscription} />
-        <Text testID="next-charge" variant="strong">
-          {nextText(subscription, now())}
-        </Text>
+        {state !== 'past_due' && (
+          <Text testID="next-charge" variant="strong">
+            {nextText(subscription, now())}
+          </Text>
+        )}
         <Text variant="muted">
           {t('detail.since', { date: dates.instant(createdAt, 'medium') })}
         </Text>
       </Card>
       <View className="gap-2">
-        {state !== 'past_due' && <PaymentsOfflineHint />}
+        {state !== 'past_due' && <OfflineHint />}
         {(state === 'active' || state === 'trialing') && (
           <OnlineButton
             testID="update-card"
@@ -58,6 +57,7 @@ export function SubscriptionDetail({ subscription }: { subscription: Subscriptio
           />
         )}
       </View>
+      <OwnCharges subscription={subscription} />
     </>
   )
 }

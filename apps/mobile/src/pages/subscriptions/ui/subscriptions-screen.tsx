@@ -1,6 +1,8 @@
 import { isLive } from '@dueday/domain'
 import { useTranslation } from 'react-i18next'
+import { View } from 'react-native'
 import { compareText, StoreGate } from '@/entities/entry'
+import { CancelButton } from '@/features/cancel-subscription'
 import { syncNow, useRecords } from '@/shared/store'
 import { Card } from '@/shared/ui/card'
 import { EmptyState } from '@/shared/ui/empty-state'
@@ -23,11 +25,16 @@ export function SubscriptionsScreen() {
         <PastDueCards />
         {groups.map(({ title, members }) => (
           <Section key={title} title={title}>
-            <Card rows>
-              {members.map((one) => (
-                <SubscriptionRow key={one.id} subscription={one} />
-              ))}
-            </Card>
+            {members.map((one) => (
+              <Card rows key={one.id}>
+                <SubscriptionRow subscription={one} />
+                {isLive(one.state) && (
+                  <View className="border-t border-subtle pt-1.5">
+                    <CancelButton inList subscription={one} />
+                  </View>
+                )}
+              </Card>
+            ))}
           </Section>
         ))}
         {all.length === 0 && (

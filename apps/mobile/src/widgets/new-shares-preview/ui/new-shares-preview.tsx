@@ -5,6 +5,7 @@ import { View } from 'react-native'
 import { nameFor, useSplitOfExpense } from '@/entities/split'
 import { money } from '@/shared/lib/money'
 import { Notice } from '@/shared/ui/notice'
+import { Row } from '@/shared/ui/row'
 import { Text } from '@/shared/ui/text'
 
 export function NewSharesPreview({ expenseId, ...price }: Money & { expenseId: string }) {
@@ -21,19 +22,22 @@ export function NewSharesPreview({ expenseId, ...price }: Money & { expenseId: s
       title={t('preview.title')}
       message={t('preview.hint')}
     >
-      {rosterOf(split, price).map(({ person, shareMinor }, index) => (
-        <View key={person.id} className="flex-row items-center gap-3">
-          <Text numberOfLines={1} className="min-w-0 flex-1">
-            {nameFor(person, split.ownerId)}
-          </Text>
-          <View className="items-end">
-            <Text variant="strong">{money.format(shareMinor, price.currency)}</Text>
-            <Text className="text-xs">
-              {t('preview.was', { amount: money.format(before[index]?.shareMinor ?? 0, currency) })}
-            </Text>
-          </View>
-        </View>
-      ))}
+      <View>
+        {rosterOf(split, price).map(({ person, shareMinor }, index) => (
+          <Row
+            key={person.id}
+            title={nameFor(person, split.ownerId)}
+            subtitle={
+              <Text className="text-sm">
+                {t('preview.was', {
+                  amount: money.format(before[index]?.shareMinor ?? 0, currency),
+                })}
+              </Text>
+            }
+            value={money.format(shareMinor, price.currency)}
+          />
+        ))}
+      </View>
     </Notice>
   )
 }

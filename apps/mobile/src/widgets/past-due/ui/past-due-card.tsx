@@ -2,13 +2,14 @@ import type { Subscription } from '@dueday/api'
 import { router } from 'expo-router'
 import { useTranslation } from 'react-i18next'
 import { View } from 'react-native'
-import { nextText, PaymentsOfflineHint, retryCharge } from '@/entities/own-subscription'
+import { nextText, retryCharge } from '@/entities/own-subscription'
 import { now } from '@/shared/clock'
 import { dates } from '@/shared/lib/dates'
 import { money } from '@/shared/lib/money'
 import { showToast } from '@/shared/lib/toasts'
 import { useStore } from '@/shared/store'
 import { Notice } from '@/shared/ui/notice'
+import { OfflineHint } from '@/shared/ui/offline-hint'
 import { OnlineButton } from '@/shared/ui/online-button'
 import { Text } from '@/shared/ui/text'
 
@@ -58,7 +59,7 @@ export function PastDueCard({ subscription }: { subscription: Subscription }) {
           {t('pastDue.retryFrom', { date: dates.instant(waitUntil) })}
         </Text>
       ) : null}
-      <PaymentsOfflineHint />
+      <OfflineHint />
     </Notice>
   )
 }

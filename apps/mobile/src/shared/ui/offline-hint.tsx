@@ -1,13 +1,13 @@
 import { useTranslation } from 'react-i18next'
 import { useOnline } from '@/shared/api'
-import { Text } from '@/shared/ui/text'
+import { Text } from './text'
 
 /** Says why the buttons beside it are disabled. */
 export function OfflineHint() {
-  const { t } = useTranslation('splits')
+  const { t } = useTranslation('account')
   return useOnline() ? null : (
-    <Text testID="split-offline" variant="muted" className="text-center">
-      {t('offline')}
+    <Text testID="offline-hint" className="text-center text-sm">
+      {t('needsConnection')}
     </Text>
   )
 }

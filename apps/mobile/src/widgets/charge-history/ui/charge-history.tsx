@@ -15,28 +15,30 @@ const MARKS = {
   pending: { name: 'time', color: 'primary' },
 } as const
 
-export function Attempts({ customer }: { customer: SubscriptionDetail }) {
+type Props = { subscription: SubscriptionDetail; reader: 'provider' | 'payer' }
+
+export function ChargeHistory({ subscription, reader }: Props) {
   const { t } = useTranslation('billing')
-  const timeline = timelineOf(customer)
+  const timeline = timelineOf(subscription)
   return (
-    <Section title={t('customer.attempts')}>
+    <Section title={t(`history.title.${reader}`)}>
       <Card rows={timeline.length > 0}>
-        {timeline.length === 0 && <Text variant="muted">{t('customer.noAttempts')}</Text>}
+        {timeline.length === 0 && <Text variant="muted">{t('history.none')}</Text>}
         {timeline.map(
           ({ id, result, failureReason, cause, periodDate, attemptedAt, amountMinor }) => (
             <Row
               key={id}
               testID="attempt"
               leading={<IconCircle size={32} {...MARKS[result]} />}
-              title={failureReason ? t(`reason.${failureReason}`) : t(`customer.result.${result}`)}
+              title={failureReason ? t(`reason.${failureReason}`) : t(`history.result.${result}`)}
               subtitle={[
                 dates.instant(attemptedAt, 'dateTime'),
-                t('customer.period', {
-                  cause: t(`customer.cause.${cause}`),
+                t('history.period', {
+                  cause: t(`history.cause.${cause}`),
                   date: dates.format(periodDate),
                 }),
               ].join('\n')}
-              value={money.format(amountMinor, customer.currency)}
+              value={money.format(amountMinor, subscription.currency)}
             />
           ),
         )}

@@ -1,0 +1,1 @@
+export { ChargeHistory } from './ui/charge-history'
