@@ -18,9 +18,11 @@ export async function openApp(page: Page, account: Credentials, route = '/') {
   await signIn(page, account)
 }
 
-/** Fails on anything that axe rates serious or critical. */
-export async function expectAccessible(page: Page) {
-  const { violations } = await new AxeBuilder({ page }).analyze()
+/** Fails on anything that axe rates serious or critical, by `rules` or else by all of its rules. */
+export async function expectAccessible(page: Page, rules?: string[]) {
+  // The legacy mode opens no second page for each check.
+  const axe = new AxeBuilder({ page }).setLegacyMode()
+  const { violations } = await (rules ? axe.withRules(rules) : axe).analyze()
   const findings = violations
     .filter(({ impact }) => impact === 'serious' || impact === 'critical')
     .flatMap(({ id, nodes }) => nodes.map((node) => `${id}: ${node.html.slice(0, 300)}`))

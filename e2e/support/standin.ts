@@ -7,6 +7,8 @@ type Call = (method: string, path: string, body?: unknown) => Promise<Json>
 
 export type Account = { email: string; password: string; token: string; user: Json; call: Call }
 
+const SEEDED_PASSWORD = 'standin-password'
+
 export const newEmail = (role = 'owner') => `${role}-${randomUUID().slice(0, 8)}@standin.test`
 
 /** A test's handle on the stand-in. `onChange` hears of calls that other tests would notice. */
@@ -15,13 +17,14 @@ export function standinClient(url: string, onChange: () => void) {
     (token?: string): Call =>
     async (method, path, body) => {
       if (method !== 'GET' && /^\/standin\/(clock|faults)/.test(path)) onChange()
+      const isJson = body !== undefined && !(body instanceof FormData)
       const response = await fetch(url + path, {
         method,
         headers: {
           ...(token && { authorization: `Bearer ${token}` }),
-          ...(body !== undefined && { 'content-type': 'application/json' }),
+          ...(isJson && { 'content-type': 'application/json' }),
         },
-        body: JSON.stringify(body),
+        body: isJson ? JSON.stringify(body) : (body as FormData | undefined),
       })
       const text = await response.text()
       if (!response.ok) throw new Error(`${method} ${path} answered ${response.status}: ${text}`)
@@ -59,14 +62,27 @@ export function standinClient(url: string, onChange: () => void) {
     return { email, password, token, user, call: asUser } satisfies Account
   }
 
+  /** Enters an account that the stand-in or the demo made. */
+  async function logIn(email: string): Promise<Account> {
+    await call('POST', '/auth/code', { email })
+    const { token, user } = await call('POST', '/auth/code', {
+      email,
+      code: await latestCode(email),
+    })
+    return { email, password: SEEDED_PASSWORD, token, user, call: callAs(token) }
+  }
+
   return {
     url,
+    logIn,
     call,
     mail,
     latestCode,
     signUp,
     moveClock: (to: string, options?: { downtime: boolean }) =>
       call('PUT', '/standin/clock', { to, ...options }),
+    scriptCharges: (subscriptionId: string, next: string[]) =>
+      call('PUT', `/standin/gateway/${subscriptionId}`, { next }),
     setFaults: (faults: { delayMs?: number; status?: number }) =>
       call('PUT', '/standin/faults', faults),
   }

@@ -1,3 +1,4 @@
+import { addBill } from '../support/bills'
 import { expect, expectAccessible, openApp, test } from '../support/fixtures'
 
 test('limits are checked, saved and shown again', async ({ page, standin }) => {
@@ -38,4 +39,22 @@ test('acceptance 5: spending past the budget alerts once and turns the bar red',
   await expect(fill).toHaveCSS('background-color', 'rgb(220, 38, 38)')
   const { items } = await owner.call('GET', '/notifications')
   expect(items.map(({ type }: { type: string }) => type)).toEqual(['over_budget'])
+})
+
+test('a limit stands beside what is due, and the budget can be removed', async ({
+  page,
+  standin,
+}) => {
+  const owner = await standin.signUp()
+  await addBill(owner)
+  await owner.call('PUT', '/budgets/2026-12', { totalLimitMinor: 150_000 })
+  await openApp(page, owner)
+  await page.getByTestId('budget-bar').click()
+  await expect(page.getByTestId('limit-total-hint')).toHaveText(
+    '$1,500.00 · $1,200.00 due this month',
+  )
+
+  await page.getByTestId('remove-budget').click()
+  await page.getByTestId('confirm').click()
+  await expect(page.getByTestId('set-budget')).toBeVisible()
 })

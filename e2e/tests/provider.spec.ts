@@ -1,35 +1,5 @@
-import {
-  expect,
-  expectAccessible,
-  openApp,
-  test,
-  type Account,
-  type Standin,
-} from '../support/fixtures'
-
-const PAYS = '4242424242424242'
-const DECLINES = '4000000000000002'
-
-async function studio(standin: Standin) {
-  const provider = await standin.signUp({ mode: 'provider' })
-  await provider.call('PUT', '/provider', { businessName: 'Studio', payoutCurrency: 'USD' })
-  return provider
-}
-
-const addPlan = (provider: Account, name = 'Yoga') =>
-  provider.call('POST', '/plans', { name, amountMinor: 4500, interval: 'monthly' })
-
-async function subscribe(
-  standin: Standin,
-  planId: string,
-  displayName: string,
-  cardNumber: string,
-) {
-  const payer = await standin.signUp({ displayName })
-  const { url } = await payer.call('POST', '/checkouts', { planId })
-  const body = new URLSearchParams({ cardNumber, expiry: '12/35', cvc: '123' })
-  expect((await fetch(url, { method: 'POST', body })).ok).toBe(true)
-}
+import { addPlan, DECLINING_CARD, openStudio, subscribe } from '../support/billing'
+import { expect, expectAccessible, openApp, test } from '../support/fixtures'
 
 test('a new business makes a plan, shares it and sees its first customer', async ({
   page,
@@ -57,7 +27,7 @@ test('a new business makes a plan, shares it and sees its first customer', async
 
   await page.getByTestId('back').click()
   await expect(page.getByTestId('figure-activeCustomers')).toHaveText('0')
-  await subscribe(standin, plan.id, 'Member', PAYS)
+  await subscribe(await standin.signUp(), plan.id)
   await expect(page.getByTestId('figure-activeCustomers')).toHaveText('1')
   await expect(page.getByTestId('collected')).toHaveText('$45.50')
   await expect(page.getByTestId('settlement')).toContainText('$45.50')
@@ -65,15 +35,16 @@ test('a new business makes a plan, shares it and sees its first customer', async
   await expectAccessible(page)
 })
 
-test('a plan with subscribers keeps its price, and is renamed and archived', async ({
+test('a plan with subscribers keeps its price, and is renamed, archived and restored', async ({
   page,
   standin,
 }) => {
-  const provider = await studio(standin)
-  await subscribe(standin, (await addPlan(provider)).id, 'Member', PAYS)
+  const provider = await openStudio(standin)
+  await subscribe(await standin.signUp(), (await addPlan(provider)).id)
   await openApp(page, provider, '/plans')
   await page.getByTestId('plan-row').click()
-  await expect(page.getByTestId('plan-amount')).not.toBeEditable()
+  await expect(page.getByTestId('price-locked')).toBeVisible()
+  await expect(page.getByTestId('plan-amount')).toHaveCount(0)
 
   await page.getByTestId('plan-name').fill('Evening yoga')
   await page.getByTestId('archive-plan').click()
@@ -81,14 +52,19 @@ test('a plan with subscribers keeps its price, and is renamed and archived', asy
   await expect(page.getByTestId('plan-archived')).toBeVisible()
   await page.getByTestId('save-plan').click()
   await expect(page.getByTestId('plan-row')).toContainText(/Evening yoga.*Archived/s)
+
+  await page.getByTestId('plan-row').click()
+  await page.getByTestId('restore-plan').click()
+  await expect(page.getByTestId('share-plan')).toBeVisible()
+  expect((await provider.call('GET', '/plans')).items).toMatchObject([{ archived: false }])
 })
 
 test('a declined customer is marked as paid another way, then cancelled', async ({
   page,
   standin,
 }) => {
-  const provider = await studio(standin)
-  await subscribe(standin, (await addPlan(provider)).id, 'Member', DECLINES)
+  const provider = await openStudio(standin)
+  await subscribe(await standin.signUp(), (await addPlan(provider)).id, DECLINING_CARD)
   await openApp(page, provider)
   await expect(page.getByTestId('figure-awaitingRetry')).toHaveText('$45.00')
   await page.getByTestId('retries').getByTestId('customer-row').click()
@@ -100,7 +76,7 @@ test('a declined customer is marked as paid another way, then cancelled', async 
   await page.getByTestId('confirm').click()
   await expect(page.getByTestId('confirm')).toHaveCount(0)
   await expect(page.getByTestId('customer-state')).toHaveText('Active')
-  await expect(page.getByTestId('attempt').first()).toContainText('Marked by you')
+  await expect(page.getByTestId('attempt').first()).toContainText('Paid another way')
 
   await page.getByTestId('cancel-customer').click()
   await page.getByTestId('confirm').click()
@@ -114,10 +90,10 @@ test('customers are filtered and searched, and cannot be changed offline', async
   context,
   standin,
 }) => {
-  const provider = await studio(standin)
+  const provider = await openStudio(standin)
   const { id } = await addPlan(provider)
-  await subscribe(standin, id, 'Morning member', PAYS)
-  await subscribe(standin, id, 'Evening member', DECLINES)
+  await subscribe(await standin.signUp({ displayName: 'Morning member' }), id)
+  await subscribe(await standin.signUp({ displayName: 'Evening member' }), id, DECLINING_CARD)
   await openApp(page, provider, '/customers')
   const rows = page.getByTestId('customer-row').filter({ visible: true })
   await expect(rows).toHaveCount(2)
@@ -151,8 +127,8 @@ test('the mode switch asks for a business profile only the first time', async ({
 })
 
 test('a long list loads its next page as it is scrolled', async ({ page, standin }) => {
-  const provider = await studio(standin)
-  for (let count = 0; count < 51; count++) await addPlan(provider, `Class ${count}`)
+  const provider = await openStudio(standin)
+  for (let count = 0; count < 51; count++) await addPlan(provider, { name: `Class ${count}` })
   const { items } = await provider.call('GET', '/plans')
   await openApp(page, provider, '/plans')
   await page.getByText(items[2].name, { exact: true }).hover()

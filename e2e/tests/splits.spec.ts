@@ -1,4 +1,5 @@
 import type { Page } from '@playwright/test'
+import { addBill } from '../support/bills'
 import {
   expect,
   expectAccessible,
@@ -8,18 +9,11 @@ import {
   type Account,
 } from '../support/fixtures'
 
-const addBill = (owner: Account, fields = {}) =>
-  owner.call('POST', '/expenses', {
-    name: 'Family plan',
-    amountMinor: 9000,
-    currency: 'USD',
-    cycle: 'monthly',
-    startDate: '2027-02-01',
-    ...fields,
-  })
+const addPlanToShare = (owner: Account, fields = {}) =>
+  addBill(owner, { name: 'Family plan', amountMinor: 9000, startDate: '2027-02-01', ...fields })
 
 async function splitEqually(owner: Account, emails: string[]) {
-  const { id: expenseId } = await addBill(owner)
+  const { id: expenseId } = await addPlanToShare(owner)
   const members = [owner.email, ...emails].map((email) => ({ email }))
   return owner.call('POST', '/splits', { expenseId, method: 'equal', members })
 }
@@ -35,7 +29,7 @@ const detailOf = (page: Page) => page.getByTestId('split-detail')
 
 test('100.01 among three leaves the extra with the owner', async ({ page, standin }) => {
   const owner = await standin.signUp()
-  const bill = await addBill(owner, { amountMinor: 10001 })
+  const bill = await addPlanToShare(owner, { amountMinor: 10001 })
   await openApp(page, owner, `/expense/${bill.id}`)
   await page.getByTestId('start-split').click()
   await typePeople(page, [newEmail('first'), newEmail('second')])
@@ -50,7 +44,7 @@ test('100.01 among three leaves the extra with the owner', async ({ page, standi
 
 test('fixed shares of 99 out of 100 can’t be saved', async ({ page, standin }) => {
   const owner = await standin.signUp()
-  const bill = await addBill(owner, { amountMinor: 10000 })
+  const bill = await addPlanToShare(owner, { amountMinor: 10000 })
   await openApp(page, owner, `/expense/${bill.id}/split`)
   await typePeople(page, [newEmail('member')])
   await page.getByTestId('method-fixed').click()
@@ -67,7 +61,7 @@ test('fixed shares of 99 out of 100 can’t be saved', async ({ page, standin })
 
 test('mistakes and refusals lose nothing that was typed', async ({ page, standin }) => {
   const owner = await standin.signUp()
-  const bill = await addBill(owner)
+  const bill = await addPlanToShare(owner)
   const member = newEmail('member')
   await openApp(page, owner, `/expense/${bill.id}/split`)
   await typePeople(page, [member, 'member@', member.toUpperCase()])
@@ -224,4 +218,12 @@ test('three months with a price rise, a late payer and a leaver', async ({
       'balanceSettled',
     ]),
   )
+})
+
+test('editing a split shows who has paid', async ({ page, standin }) => {
+  const [owner, early, late] = [await standin.signUp(), newEmail('early'), newEmail('late')]
+  const split = await splitEqually(owner, [early, late])
+  await owner.call('PUT', `/splits/${split.id}/payments/2027-02-01`, { paid: true, email: early })
+  await openApp(page, owner, `/expense/${split.expenseId}/split`)
+  await expect(page.getByText(/^Feb 1: /)).toHaveText([/Pays the bill/, /Paid/, /Not paid yet/])
 })
