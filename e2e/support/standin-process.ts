@@ -1,26 +1,19 @@
-import { spawn } from 'node:child_process'
-import { once } from 'node:events'
-import { createInterface } from 'node:readline'
 import { fileURLToPath } from 'node:url'
+import { startProcess } from '../../backend/src/testing/server-process'
+import { bundle } from '../../scripts/bundle.mjs'
 
-const ROOT = fileURLToPath(new URL('../..', import.meta.url))
+const inBackend = (path: string) => fileURLToPath(new URL(`../../backend/${path}`, import.meta.url))
+
+// Tests start many stand-ins, and a bundle starts several times sooner than the sources.
+const PROGRAM = inBackend(`dist/standin-${process.env.TEST_PARALLEL_INDEX ?? 0}/main.mjs`)
+let bundled: Promise<void> | undefined
 
 export type StandinProcess = { url: string; stop: () => Promise<unknown> }
 
 /** Starts the stand-in on a free port, with its clock standing at `now`. */
 export async function startStandin(now: string): Promise<StandinProcess> {
-  const child = spawn(process.execPath, ['--import', 'tsx', 'backend/src/standin/main.ts'], {
-    cwd: ROOT,
-    env: { ...process.env, PORT: '0', STANDIN_NOW: now },
-    stdio: ['ignore', 'pipe', 'inherit'],
-  })
-  const exited = once(child, 'exit')
-  const url = await new Promise<string>((resolve, reject) => {
-    createInterface(child.stdout).on('line', (line) => {
-      const address = /http:\/\/[\w.]+:\d+/.exec(line)
-      if (address) resolve(address[0])
-    })
-    void exited.then(() => reject(new Error('The stand-in ended before it listened')))
-  })
-  return { url, stop: () => (child.kill('SIGKILL'), exited) }
+  await (bundled ??= bundle(inBackend('src/standin/main.ts'), PROGRAM))
+  const { url, kill, child } = await startProcess(PROGRAM, { env: { STANDIN_NOW: now } })
+  child.stderr?.pipe(process.stderr)
+  return { url, stop: kill }
 }
