@@ -2,6 +2,9 @@
 import { spawnSync } from 'node:child_process'
 import { startPostgres } from '../backend/src/testing/postgres-cluster'
 
+// Ctrl-C ends the tests alone, so that the cluster is still removed.
+process.on('SIGINT', () => {})
+
 const named = process.argv.slice(2)
 const cluster = await startPostgres({ settings: { fsync: 'off', max_connections: 300 } })
 const { status } = spawnSync(
