@@ -52,19 +52,41 @@ function lengthOf(year: number, month: number): number {
 /** Day `day` of a month counted from year 0, or that month's last day. */
 function clampedDate(month: number, day: number): CalendarDate {
   const year = Math.floor(month / 12)
-  return written(year, month % 12, Math.min(day, lengthOf(year, month % 12)))
+  return written(year, month % 12, day <= 28 ? day : Math.min(day, lengthOf(year, month % 12)))
+}
+
+const datesByDay = new Map<number, CalendarDate>()
+
+function dateOfDay(day: number): CalendarDate {
+  let date = datesByDay.get(day)
+  if (!date) {
+    const midnight = new Date(day * DAY_MS)
+    date = written(midnight.getUTCFullYear(), midnight.getUTCMonth(), midnight.getUTCDate())
+    datesByDay.set(day, date)
+  }
+  return date
 }
 
 export function addDays(date: CalendarDate, days: number): CalendarDate {
-  const day = dayOf(date) + days
-  if (day >= 1 && day <= 28) return clampedDate(monthNumber(date), day)
-  const moved = new Date(utcMidnight(date) + days * DAY_MS)
-  return written(moved.getUTCFullYear(), moved.getUTCMonth(), moved.getUTCDate())
+  return dateOfDay(utcMidnight(date) / DAY_MS + days)
 }
 
 /** Clamps to the month's end: one month after 31 January is 28 or 29 February. */
 export function addMonths(date: CalendarDate, months: number): CalendarDate {
   return clampedDate(monthNumber(date) + months, dayOf(date))
+}
+
+/** `addDays(first, n * days)` for any n, with `first` read once. */
+export function everyDays(first: CalendarDate, days: number) {
+  const day = utcMidnight(first) / DAY_MS
+  return (n: number) => dateOfDay(day + n * days)
+}
+
+/** `addMonths(first, n * months)` for any n, with `first` read once. */
+export function everyMonths(first: CalendarDate, months: number) {
+  const month = monthNumber(first)
+  const day = dayOf(first)
+  return (n: number) => clampedDate(month + n * months, day)
 }
 
 export function daysBetween(from: CalendarDate, to: CalendarDate): number {

@@ -27,18 +27,25 @@ export function datesOf(record: Dated): readonly CalendarDate[] {
   return dates
 }
 
+/** Where `day` is or would be among ascending dates. It is looked for near the end first. */
+export function placeOf(dates: readonly CalendarDate[], day: CalendarDate): number {
+  const count = dates.length
+  if (count === 0 || (dates[count - 1] as CalendarDate) < day) return count
+  if (count === 1 || (dates[count - 2] as CalendarDate) < day) return count - 1
+  return countEarly(dates, (date) => date < day)
+}
+
 /** A record's dates in a range, ascending, at the cost of those alone. */
 export function datesWithin(record: Dated, from: CalendarDate, through: CalendarDate) {
   const dates = datesOf(record)
-  return dates.slice(
-    countEarly(dates, (date) => date < from),
-    countEarly(dates, (date) => date <= through),
-  )
+  const end = placeOf(dates, through)
+  return dates.slice(placeOf(dates, from), dates[end] === through ? end + 1 : end)
 }
 
 export function dateAfter(record: Dated, day: CalendarDate): CalendarDate | undefined {
   const dates = datesOf(record)
-  return dates[countEarly(dates, (date) => date <= day)]
+  const place = placeOf(dates, day)
+  return dates[dates[place] === day ? place + 1 : place]
 }
 
 /** The earlier of two dates, where a missing one never comes. */

@@ -1,4 +1,10 @@
-import { addDays, addMonths, daysBetween, monthsBetween, type CalendarDate } from '@dueday/dates'
+import {
+  daysBetween,
+  everyDays,
+  everyMonths,
+  monthsBetween,
+  type CalendarDate,
+} from '@dueday/dates'
 import { scaleAmount } from '@dueday/money'
 
 export const CYCLES = ['weekly', 'monthly', 'quarterly', 'yearly', 'custom'] as const
@@ -19,9 +25,13 @@ export function countsInMonths({ cycle }: Cadence): boolean {
 }
 
 /** Always counted from the anchor: stepping from the date before would lose the 31st for good. */
-export function nthDate(anchor: CalendarDate, cadence: Cadence, n: number): CalendarDate {
+export function seriesOf(anchor: CalendarDate, cadence: Cadence): (n: number) => CalendarDate {
   const months = MONTHS_IN[cadence.cycle]
-  return months ? addMonths(anchor, n * months) : addDays(anchor, n * daysIn(cadence))
+  return months ? everyMonths(anchor, months) : everyDays(anchor, daysIn(cadence))
+}
+
+export function nthDate(anchor: CalendarDate, cadence: Cadence, n: number): CalendarDate {
+  return seriesOf(anchor, cadence)(n)
 }
 
 /** The first n whose date is on or after `date`, found without visiting the ones before it. */

@@ -1,5 +1,5 @@
 import { LAST_DATE, type CalendarDate, type DateRange } from '@dueday/dates'
-import { countEarly, datesOf, sooner } from '../date-order'
+import { datesOf, placeOf, sooner } from '../date-order'
 import type { Expense } from './expense'
 import { scheduledDates } from './schedule'
 import { describeDate, isMonthPaid, type DueDate } from './settlement'
@@ -15,7 +15,7 @@ export function* dueDatesFrom(
   through = LAST_DATE,
 ): Generator<DueDate, undefined> {
   const marked = datesOf(expense.marks)
-  let nextMarked = countEarly(marked, (date) => date < from)
+  let nextMarked = placeOf(marked, from)
   const schedule = scheduledDates(expense.terms, from, through)
   let scheduled = schedule.next().value
 

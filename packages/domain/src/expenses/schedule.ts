@@ -1,6 +1,6 @@
 import { LAST_DATE, laterDate, type CalendarDate } from '@dueday/dates'
 import { sooner } from '../date-order'
-import { firstIndexFrom, nthDate } from './cadence'
+import { firstIndexFrom, seriesOf } from './cadence'
 import type { ExpenseTerms } from './expense'
 import { changeAfter, valueOn } from './terms'
 
@@ -25,8 +25,9 @@ export function* scheduledDates(
       const cadence = valueOn(terms.cadence, start)
       const startDate = valueOn(terms.startDate, start)
       const anchor = laterDate(startDate, valueOn(terms.trialEndDate, start) ?? startDate)
+      const dateAt = seriesOf(anchor, cadence)
       for (let n = firstIndexFrom(anchor, cadence, start); ; n += 1) {
-        const date = nthDate(anchor, cadence, n)
+        const date = dateAt(n)
         if (date > through || date > LAST_DATE || (end !== undefined && date >= end)) break
         yield date
       }

@@ -14,7 +14,7 @@ export interface Term<Value> {
   value: Value
 }
 
-/** Never empty, and ascending by both `from` and `at`. */
+/** Never empty, and ascending by both `from` and `at`. The first holds from the beginning. */
 export type Terms<Value> = Term<Value>[]
 
 function found<Value>(term: Term<Value> | undefined): Value {
@@ -26,19 +26,19 @@ export function latestValue<Value>(terms: Terms<Value>): Value {
   return found(terms[terms.length - 1])
 }
 
-/** How many terms have begun by `date`. Most questions are about the present, so that comes first. */
-function begunBy(terms: readonly { from: CalendarDate }[], date: CalendarDate): number {
-  const last = terms[terms.length - 1]
-  return last && last.from <= date ? terms.length : countEarly(terms, ({ from }) => from <= date)
-}
+const begunBy = (terms: Terms<unknown>, date: CalendarDate) =>
+  countEarly(terms, ({ from }) => from <= date)
 
 export function valueOn<Value>(terms: Terms<Value>, date: CalendarDate): Value {
+  const last = terms[terms.length - 1]
+  // Most questions are about the present.
+  if (last && last.from <= date) return last.value
   return found(terms[Math.max(begunBy(terms, date) - 1, 0)])
 }
 
 /** The first day after `date` on which another term begins. */
 export function changeAfter(terms: Terms<unknown>, date: CalendarDate): CalendarDate | undefined {
-  return terms[begunBy(terms, date)]?.from
+  return terms.length === 1 ? undefined : terms[begunBy(terms, date)]?.from
 }
 
 /** The terms as someone who made an edit at that instant could have known them. */
