@@ -75,11 +75,14 @@ const runs = SCENARIOS.filter(
   ({ name }) => options.scenarios.length === 0 || options.scenarios.includes(name),
 ).flatMap((scenario) =>
   (scenario.databases ?? DATABASES)
-    .filter((database) => database === (options.database ?? database))
+    .filter(
+      (database) =>
+        database === (options.database ?? (short ? scenario.shortOn : null) ?? database),
+    )
     .map((database) => () => attempt(scenario, database)),
 )
 // Much of a run is spent waiting for time-outs, so several share the cores well.
-const outcomes = await pMap(runs, (run) => run(), { concurrency: short ? 5 : 3 })
+const outcomes = await pMap(runs, (run) => run(), { concurrency: short ? 6 : 3 })
 const passed = outcomes.filter((outcome) => outcome === 'passed').length
 console.log(`${passed} of ${outcomes.length} runs passed in ${secondsSince(0)}`)
 process.exit(outcomes.includes('FAILED') ? 1 : 0)

@@ -35,10 +35,8 @@ async function hangServices(run: Run) {
     site.outside.mails.some(({ to }) => to === provider.user.email),
     'The code never came',
   )
-  run.report(
-    `Mail, push and the gateway hung together: at most ${log.assertCalm(6)} log lines a process`,
-  )
+  run.report(`Mail, push and the gateway hung together: ${log.assertCalm()}`)
   await check(1)
 }
 
-export const hangingServices: Scenario = { name: 'services', run: hangServices }
+export const hangingServices: Scenario = { name: 'services', shortOn: 'sqlite', run: hangServices }

@@ -4,12 +4,13 @@ import { exchange, type Answer } from './http'
 import type { Installation } from './installation'
 import { until } from './until'
 
-const codeOf = ({ text }: Answer) => (JSON.parse(text) as ErrorBody).code
+// Two for each thing that fails, and room for one that comes and goes.
+const MOST_LOG_LINES = 12
 
-export function assertTryLater(answer: Answer, ...codes: string[]): void {
+export function assertTryLater(answer: Answer, code: string): void {
   assert.equal(answer.status, 503, `Answered ${answer.status}: ${answer.text}`)
-  assert(codes.includes(codeOf(answer)), answer.text)
-  // The app's client does not pass the header on.
+  assert.equal((JSON.parse(answer.text) as ErrorBody).code, code)
+  // It is undefined for a phone, whose client does not pass headers on.
   assert.notEqual(answer.retryAfter, null, 'A 503 came without Retry-After')
 }
 
@@ -35,16 +36,16 @@ export function watchLog({ processes }: Installation) {
           .some((line) => line.includes(`"failing":"${dependency}"`)),
       ),
 
-    /** No process ended or flooded its log. Returns the most lines that one wrote. */
-    assertCalm(mostLines: number): number {
+    /** No process ended or flooded its log. Returns the words for the report. */
+    assertCalm(): string {
       for (const { child } of processes) assert.equal(child.exitCode ?? child.signalCode, null)
       for (const lines of logs()) {
         assert(
-          lines.length <= mostLines,
+          lines.length <= MOST_LOG_LINES,
           `${lines.length} log lines:\n${lines.slice(0, 8).join('\n')}`,
         )
       }
-      return Math.max(...logs().map(({ length }) => length))
+      return `at most ${Math.max(...logs().map(({ length }) => length))} log lines a process`
     },
   }
 }

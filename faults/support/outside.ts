@@ -84,7 +84,7 @@ export async function startOutside({ defer }: Run, clock: Clock) {
     mails,
     pushes,
     intercept,
-    quietForMs: () => performance.now() - state.lastCallAt,
+    lastCallAt: () => state.lastCallAt,
 
     /** Until the returned function is called. The held calls then go through, long given up. */
     hang() {

@@ -20,6 +20,8 @@ export interface Scenario {
   name: string
   /** Both, unless given. */
   databases?: readonly DatabaseKind[]
+  /** The short form runs it on this one alone. */
+  shortOn?: DatabaseKind
   /** Rejects if a promise of the product is broken. */
   run(run: Run): Promise<void>
 }

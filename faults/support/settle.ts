@@ -19,7 +19,7 @@ export async function settle(site: Installation): Promise<void> {
   const context = createContext(database, { clock })
   const horizon = clock.now() + HOUR_MS
   const isIdle = () =>
-    outside.quietForMs() > QUIET_MS &&
+    performance.now() - outside.lastCallAt() > QUIET_MS &&
     processes.every((one) => !one.child.killed && activityOf(one).length === 0)
 
   async function nextWorkAt() {
