@@ -79,4 +79,4 @@ async function sendBadInput(run: Run) {
   site.assertNoErrorLogged()
 }
 
-export const badInput: Scenario = { name: 'input', run: sendBadInput }
+export const badInput: Scenario = { name: 'input', shortOn: 'postgres', run: sendBadInput }

@@ -43,11 +43,15 @@ async function killAtWork(run: Run) {
     count('mailing', await atMail())
   }
 
+  let remindsForMs = 20
   async function remindAndKill(week: number) {
     moveTo(week, 'wednesday')
-    // Each kill that came too late makes the next ones earlier.
-    const delayMs = Math.floor(random.below(40) / 2 ** beside)
-    count('reminding', await killDuring(site, EVIDENCE.reminding, delayMs))
+    const activity = await killDuring(site, EVIDENCE.reminding, random.below(remindsForMs))
+    count('reminding', activity)
+    // Kills are spread over as much of the job as they can be without coming after its end.
+    remindsForMs = activity?.includes(EVIDENCE.reminding)
+      ? remindsForMs + 10
+      : Math.ceil(remindsForMs / 4)
     const atPush = setTrap(site, random, 'push', 100)
     await settle(site)
     count('pushing', await atPush())
