@@ -3,7 +3,6 @@ import { startInstallation } from '../support/installation'
 import { killDuring, setTrap } from '../support/killer'
 import type { Run, Scenario } from '../support/scenario'
 import { settle } from '../support/settle'
-import { until } from '../support/until'
 import { startWorkload } from '../workload'
 
 /** What a process must have been in the middle of for its kill to count. */
@@ -43,24 +42,29 @@ async function killAtWork(run: Run) {
     count('mailing', await atMail())
   }
 
-  let remindsForMs = 20
+  let remindsForMs = 150
   async function remindAndKill(week: number) {
     moveTo(week, 'wednesday')
     const activity = await killDuring(site, EVIDENCE.reminding, random.below(remindsForMs))
     count('reminding', activity)
     // Kills are spread over as much of the job as they can be without coming after its end.
-    remindsForMs = activity?.includes(EVIDENCE.reminding)
-      ? remindsForMs + 10
-      : Math.ceil(remindsForMs / 4)
+    remindsForMs = Math.ceil(remindsForMs * (activity?.includes(EVIDENCE.reminding) ? 1.25 : 0.4))
     const atPush = setTrap(site, random, 'push', 100)
     await settle(site)
     count('pushing', await atPush())
   }
 
+  const writes = () => (short ? 10 : 50) + random.below(20)
+
   async function syncAndKill() {
-    const enough = writers.acknowledged() + (short ? 20 : 100) + random.below(20)
-    await until('writes to be acknowledged', () => writers.acknowledged() >= enough)
-    count('syncing', await killDuring(site, EVIDENCE.syncing, 0, site.processes.slice(0, 1)))
+    await writers.acknowledgements(writes())
+    count('syncing', await killDuring(site, EVIDENCE.syncing, 0, [site.api()]))
+  }
+
+  /** An answer that left before its commit would be caught out only in this moment. */
+  async function acknowledgeAndKill() {
+    await writers.acknowledgements(writes())
+    await site.crash(site.api())
   }
 
   let week = 0
@@ -69,11 +73,12 @@ async function killAtWork(run: Run) {
     assert(week <= 2 * wanted + 20, `Too few kills land mid-work: ${JSON.stringify(landed)}`)
     await chargeAndKill(week)
     await remindAndKill(week)
-    await writers.during(syncAndKill)
+    await writers.during(() => syncAndKill().then(acknowledgeAndKill))
   }
 
   const counts = Object.entries(landed).map(([moment, kills]) => `${kills} ${moment}`)
-  report(`Kills that landed mid-work: ${counts.join(', ')}. Between tasks: ${beside}`)
+  report(`Kills that landed mid-work: ${counts.join(', ')}`)
+  report(`Other kills: ${week} as a write was acknowledged, ${beside} between tasks`)
   await check(week)
 }
 

@@ -68,6 +68,7 @@ export async function startInstallation(run: Run, options: Options = {}) {
     return server
   }
   const processes = await Promise.all(roles.map(start))
+  const api = () => processes[0] ?? assert.fail()
   const activityOf = ({ child }: ServerProcess) => readActivity(directory, child.pid)
 
   return {
@@ -78,7 +79,8 @@ export async function startInstallation(run: Run, options: Options = {}) {
     /** Those now running, the API first. */
     processes,
     activityOf,
-    url: () => processes[0]?.url ?? '',
+    api,
+    url: () => api().url,
     /** Killed processes count too. An outage is logged without a stack, and so is not one. */
     assertNoErrorLogged: () => assert.equal(loggedErrors().length, 0, 'An error was logged'),
 

@@ -1,5 +1,6 @@
 import assert from 'node:assert/strict'
 import { randomUUID } from 'node:crypto'
+import { EventEmitter, once } from 'node:events'
 import { setTimeout as sleep } from 'node:timers/promises'
 import type { ExpenseSummary } from '@dueday/api'
 import { account, type Answer } from '../support/http'
@@ -13,6 +14,7 @@ const LONGEST_PAUSE_MS = 40
 /** Users who keep editing their bills, half of them on phones and half through REST. */
 export async function openWriters(site: Installation, random: Random) {
   const state = { acknowledged: 0, failures: [] as Answer[] }
+  const events = new EventEmitter()
   const handleFailure = (answer: Answer) => void state.failures.push(answer)
 
   async function openWriter(number: number) {
@@ -35,6 +37,7 @@ export async function openWriters(site: Installation, random: Random) {
         const edit = nextEdit(untouched)
         await save(edit)
         state.acknowledged += 1
+        events.emit('acknowledged')
         const paid = edit.kind === 'pay' || expected.get(edit.id)?.paid === true
         if (edit.kind === 'remove') expected.delete(edit.id)
         else expected.set(edit.id, { name: edit.name, paid })
@@ -51,6 +54,12 @@ export async function openWriters(site: Installation, random: Random) {
 
   return {
     acknowledged: () => state.acknowledged,
+
+    /** Resolves in the moment that the last of them arrives. */
+    async acknowledgements(count: number) {
+      const goal = state.acknowledged + count
+      while (state.acknowledged < goal) await once(events, 'acknowledged')
+    },
 
     /** Writes while `fault` runs, then checks every write. `fault` sees the failures as they come. */
     async during<Result>(fault: (failures: Answer[]) => Promise<Result>): Promise<Result> {
