@@ -70,6 +70,10 @@ export async function phone(
     }[kind]()
     await until('a phone to sync', () => device.sync().then(() => true, handleFailure))
     assert.deepEqual(device.state().refused, [])
-    assert.equal(device.fields(id)?.name, kind === 'remove' ? undefined : name)
+    assert.equal(
+      device.fields(id)?.name,
+      kind === 'remove' ? undefined : name,
+      'A phone lost an edit',
+    )
   }
 }
