@@ -94,7 +94,8 @@ export function unpackExpense(packed: PackedExpense): Expense {
     }))
   })
 
-  const marks: Expense['marks'] = {}
+  // Made as a dictionary, or the engine would build a class for each run of dates.
+  const marks: Expense['marks'] = Object.create(null)
   let day = 0
   let at = baseAt
   // Indexed, not destructured: this runs for every payment before Home can draw.

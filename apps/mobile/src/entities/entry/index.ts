@@ -1,3 +1,4 @@
+export { inDueOrder } from './model/due-order'
 export { byNextDue, compareText, isOverdue } from './model/entry'
 export { cycleText, dayText, dueText, dueTone, leadText } from './model/texts'
 export { EntryRow } from './ui/entry-row'

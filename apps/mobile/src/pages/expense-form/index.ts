@@ -1,1 +1,2 @@
 export { EditExpenseScreen, NewExpenseScreen } from './ui/expense-form-screens'
+export { prepareExpenseForm } from './model/form-schema'

@@ -31,13 +31,18 @@
     user-select: none;
   }
 
-  .pressable {
+  .box {
     position: relative;
     display: flex;
     flex-direction: column;
     flex-shrink: 0;
     align-items: stretch;
+    align-content: flex-start;
     min-width: 0;
+    min-height: 0;
+  }
+
+  .pressable {
     text-align: start;
     touch-action: manipulation;
   }

@@ -24,5 +24,6 @@ export async function queueEdit(edit: NewEdit, subject?: string): Promise<void> 
   } catch (error) {
     throw error instanceof StoreFullError ? new LocalError('full', t('sync:cannotSave')) : error
   }
-  void syncNow()
+  // Making the request would hold up the frame that shows the edit.
+  setTimeout(syncNow)
 }

@@ -1,7 +1,7 @@
 import { useFormState, type Control, type FieldValues } from 'react-hook-form'
-import { View } from 'react-native'
 import { Button } from './button'
 import { FormError } from './form-error'
+import { Box } from './primitives'
 
 type Props<Values extends FieldValues, Output> = {
   control: Control<Values, unknown, Output>
@@ -18,9 +18,9 @@ export function FormSubmit<Values extends FieldValues, Output>({
 }: Props<Values, Output>) {
   const { isSubmitting } = useFormState({ control })
   return (
-    <View className="gap-4">
+    <Box className="gap-4">
       <FormError control={control} />
       <Button busy={isSubmitting} {...button} />
-    </View>
+    </Box>
   )
 }

@@ -1,7 +1,7 @@
 import type { ColorToken } from '@dueday/tokens'
-import { View } from 'react-native'
 import { useColors } from '@/shared/lib/use-colors'
 import { Glyph, type IconName } from './glyph'
+import { Box } from './primitives'
 
 export type { IconName }
 
@@ -17,11 +17,11 @@ export function IconCircle({ name, size = 40, color }: Props) {
   const backgroundColor = useColors()[color ?? 'tint']
   const isThemed = color && !color.startsWith('category-')
   return (
-    <View
+    <Box
       className="items-center justify-center rounded-full"
       style={{ width: size, height: size, backgroundColor }}
     >
       <Icon name={name} size={size / 2} color={isThemed ? 'card' : color ? 'white' : 'on-tint'} />
-    </View>
+    </Box>
   )
 }

@@ -13,7 +13,9 @@ export function MoneyField({ currency, hint, ...props }: Props) {
       inputMode={decimalsOf(currency) === 0 ? 'numeric' : 'decimal'}
       autoComplete="off"
       placeholder={money.input(0, currency)}
-      hint={reading.ok ? money.format(reading.amountMinor, currency) : hint}
+      hint={[reading.ok && money.format(reading.amountMinor, currency), hint]
+        .filter(Boolean)
+        .join(' · ')}
       trailing={<Text className="pr-3.5 text-muted">{currency}</Text>}
       {...props}
     />

@@ -1,6 +1,6 @@
 import { Stack as NativeStack } from 'expo-router'
 import { Tabs as NativeTabs } from 'expo-router/js-tabs'
-import type { ReactElement, ReactNode } from 'react'
+import type { ReactNode } from 'react'
 
 const NO_HEADER = { headerShown: false }
 
@@ -11,21 +11,17 @@ export type TabBarProps = {
   onSelect: (route: string) => void
 }
 
-export type TabsProps = {
-  renderBar: (props: TabBarProps) => ReactNode
-  renderScreen: (route: string, screen: ReactElement) => ReactElement
-}
+export type TabsProps = { renderBar: (props: TabBarProps) => ReactNode }
 
 export function Stack() {
   return <NativeStack screenOptions={NO_HEADER} />
 }
 
-export function Tabs({ renderBar, renderScreen }: TabsProps) {
+export function Tabs({ renderBar }: TabsProps) {
   return (
     <NativeTabs
       backBehavior="history"
       screenOptions={NO_HEADER}
-      screenLayout={({ route, children }) => renderScreen(route.name, children)}
       tabBar={({ state, navigation }) =>
         renderBar({
           activeRoute: state.routes[state.index]?.name,

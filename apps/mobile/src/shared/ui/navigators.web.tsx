@@ -42,7 +42,7 @@ function StackScenes() {
   ))
 }
 
-function TabScenes({ renderBar, renderScreen }: TabsProps) {
+function TabScenes({ renderBar }: TabsProps) {
   const { state, descriptors, navigation } = Navigator.useContext()
   const activeRoute = state.routes[state.index]?.name
   const [drawn, setDrawn] = useState([activeRoute])
@@ -51,15 +51,14 @@ function TabScenes({ renderBar, renderScreen }: TabsProps) {
 
   return (
     <>
-      {state.routes.map(({ key, name }) => {
-        const screen = drawn.includes(name) && descriptors[key]?.render()
-        if (!screen) return null
-        return (
-          <Scene key={key} shown={name === activeRoute}>
-            {renderScreen(name, screen)}
-          </Scene>
-        )
-      })}
+      {state.routes.map(
+        ({ key, name }) =>
+          drawn.includes(name) && (
+            <Scene key={key} shown={name === activeRoute}>
+              {descriptors[key]?.render()}
+            </Scene>
+          ),
+      )}
       {renderBar({ activeRoute, onPrepare: draw, onSelect: navigation.navigate })}
     </>
   )

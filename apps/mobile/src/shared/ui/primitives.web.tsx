@@ -1,10 +1,14 @@
 // Plain elements, styled in web-elements.css. React Native for Web's versions set up gesture and layout
-// hooks for each of a screen's hundreds of texts and buttons, which doubles the time to draw it.
+// hooks for each of a screen's hundreds of elements, which doubles the time to draw it.
 import type { AriaAttributes } from 'react'
-import type { PressableProps, TextProps } from './primitives'
+import type { BoxProps, PressableProps, TextProps } from './primitives'
 
 /** The text size that the browser is set to. */
 const TEXT_SCALE = parseFloat(getComputedStyle(document.documentElement).fontSize) / 16
+
+export function Box({ className = '', testID, ...rest }: BoxProps) {
+  return <div data-testid={testID} className={`box ${className}`} {...(rest as AriaAttributes)} />
+}
 
 export function BaseText(props: TextProps) {
   const {
@@ -40,7 +44,7 @@ export function BasePressable(props: PressableProps) {
     <button
       type="button"
       data-testid={testID}
-      className={`pressable ${className}`}
+      className={`box pressable ${className}`}
       onPointerDown={() => onPressIn?.()}
       onClick={() => onPress?.()}
       {...(rest as AriaAttributes)}

@@ -1,8 +1,9 @@
 import { useState, type ReactNode, type Ref } from 'react'
-import { TextInput, View, type TextInputProps } from 'react-native'
+import { TextInput, type TextInputProps } from 'react-native'
 import { cn } from '@/shared/lib/cn'
 import { useColors } from '@/shared/lib/use-colors'
 import { Field, frameClasses, type FieldProps } from './field'
+import { Box } from './primitives'
 
 export type TextFieldProps = FieldProps &
   Omit<TextInputProps, 'onChange' | 'onChangeText' | 'onBlur' | 'onFocus'> & {
@@ -25,7 +26,7 @@ export function TextField(props: TextFieldProps) {
 
   return (
     <Field label={label} error={error} hint={hint} className={className} testID={input.testID}>
-      <View className={frameClasses({ error, focused })}>
+      <Box className={frameClasses({ error, focused })}>
         <TextInput
           aria-label={label}
           aria-invalid={Boolean(error)}
@@ -44,7 +45,7 @@ export function TextField(props: TextFieldProps) {
           {...input}
         />
         {trailing}
-      </View>
+      </Box>
     </Field>
   )
 }

@@ -1,10 +1,10 @@
 import type { ExpenseFields } from '@dueday/domain'
 import { useTranslation } from 'react-i18next'
-import { View } from 'react-native'
 import { leadText } from '@/entities/entry'
 import { useUser } from '@/entities/session'
 import { dates } from '@/shared/lib/dates'
 import { Card } from '@/shared/ui/card'
+import { Box } from '@/shared/ui/primitives'
 import { Section } from '@/shared/ui/section'
 import { Text } from '@/shared/ui/text'
 
@@ -19,10 +19,10 @@ export function ExpenseFacts({ fields }: { fields: ExpenseFields }) {
         <Fact label={t('detail.category')} text={t(`category.${fields.category}`)} />
         <Fact label={t('detail.startDate')} text={dates.format(fields.startDate)} />
         {fields.note ? (
-          <View className="gap-0.5 border-t border-subtle pt-3">
+          <Box className="gap-0.5 border-t border-subtle pt-3">
             <Text className="text-muted">{t('detail.note')}</Text>
             <Text selectable>{fields.note}</Text>
-          </View>
+          </Box>
         ) : null}
       </Card>
     </Section>
@@ -31,9 +31,9 @@ export function ExpenseFacts({ fields }: { fields: ExpenseFields }) {
 
 function Fact({ label, text }: { label: string; text: string }) {
   return (
-    <View className="flex-row flex-wrap justify-between gap-x-4">
+    <Box className="flex-row flex-wrap justify-between gap-x-4">
       <Text className="text-muted">{label}</Text>
       <Text className="shrink font-medium">{text}</Text>
-    </View>
+    </Box>
   )
 }

@@ -1,12 +1,12 @@
 import type { CalendarDate } from '@dueday/dates'
 import { monthlyEquivalent, type ExpenseFields } from '@dueday/domain'
 import { useTranslation } from 'react-i18next'
-import { View } from 'react-native'
 import { CategoryIcon } from '@/entities/category'
 import { cycleText, dayText } from '@/entities/entry'
 import { money } from '@/shared/lib/money'
 import { Badge } from '@/shared/ui/badge'
 import { MoneyFigure } from '@/shared/ui/money-figure'
+import { Box } from '@/shared/ui/primitives'
 import { Text } from '@/shared/ui/text'
 
 export function ExpenseHeader({ fields, today }: { fields: ExpenseFields; today: CalendarDate }) {
@@ -16,21 +16,21 @@ export function ExpenseHeader({ fields, today }: { fields: ExpenseFields; today:
   const cycle = cycleText(fields)
   const amount = money.format(monthlyEquivalent(amountMinor, fields), currency)
   return (
-    <View className="gap-3">
-      <View className="flex-row items-center gap-3">
+    <Box className="gap-3">
+      <Box className="flex-row items-center gap-3">
         <CategoryIcon category={fields.category} size={48} />
         <Text testID="expense-name" variant="heading" className="flex-1">
           {fields.name}
         </Text>
-      </View>
-      <View>
+      </Box>
+      <Box>
         <MoneyFigure testID="expense-amount" amountMinor={amountMinor} currency={currency} />
         <Text className="text-muted">
           {fields.cycle === 'monthly' ? cycle : t('detail.monthly', { cycle, amount })}
         </Text>
-      </View>
+      </Box>
       {trialEnd || autoPay ? (
-        <View className="flex-row flex-wrap gap-2">
+        <Box className="flex-row flex-wrap gap-2">
           {trialEnd ? (
             <Badge
               tone="warning"
@@ -39,8 +39,8 @@ export function ExpenseHeader({ fields, today }: { fields: ExpenseFields; today:
             />
           ) : null}
           {autoPay && <Badge tone="primary" icon="sync" label={t('form.autoPay')} />}
-        </View>
+        </Box>
       ) : null}
-    </View>
+    </Box>
   )
 }

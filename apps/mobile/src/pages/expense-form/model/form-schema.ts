@@ -1,5 +1,5 @@
 import { crossFieldProblems, expenseFieldsSchema } from '@dueday/api'
-import type { CalendarDate } from '@dueday/dates'
+import { FIRST_DATE, type CalendarDate } from '@dueday/dates'
 import { DEFAULT_LEAD_DAYS, type ExpenseFields } from '@dueday/domain'
 import { toAsciiDigits } from '@dueday/money'
 import type { Control } from 'react-hook-form'
@@ -85,3 +85,8 @@ export const formSchema = z.custom<FormValues>().transform((values, context): Fo
   }
   return data ?? z.NEVER
 })
+
+/** Loads the form's rules. They take longer than drawing it does, so this is for an idle moment. */
+export function prepareExpenseForm() {
+  formSchema.safeParse(blankValues(FIRST_DATE, 'USD'))
+}

@@ -37,9 +37,13 @@ export function useSaveExpense(
     )
     const id = original?.expense.id ?? (await createExpense({ ...fields, status: 'active' }))
     await editExpense(id, changes, { correction })
-    setSaved({ id, fields })
-    await markDueDates(id, marks)
-    await uploadFiles(id)
+    try {
+      await markDueDates(id, marks)
+      await uploadFiles(id)
+    } catch (error) {
+      setSaved({ id, fields })
+      throw error
+    }
   }
 
   async function uploadFiles(id: Expense['id']) {

@@ -1,17 +1,16 @@
 import { zodResolver } from '@hookform/resolvers/zod'
 import { router } from 'expo-router'
-import { useState } from 'react'
+import { memo, useState } from 'react'
 import { useForm } from 'react-hook-form'
 import { useTranslation } from 'react-i18next'
-import { View } from 'react-native'
 import { useUser } from '@/entities/session'
 import { DeleteBillButton } from '@/features/manage-bill'
 import { useToday } from '@/shared/clock'
 import { submitForm } from '@/shared/lib/forms'
 import { showToast } from '@/shared/lib/toasts'
 import { BelowFold } from '@/shared/ui/below-fold'
-import { Button } from '@/shared/ui/button'
-import { FormError } from '@/shared/ui/form-error'
+import { FormSubmit } from '@/shared/ui/form-submit'
+import { Box } from '@/shared/ui/primitives'
 import { StackScreen } from '@/shared/ui/stack-screen'
 import { useLeaveGuard } from '@/shared/ui/use-leave-guard'
 import {
@@ -28,7 +27,7 @@ import { OptionalFields } from './optional-fields'
 import { ScheduleFields } from './schedule-fields'
 import { SchedulePreview } from './schedule-preview'
 
-export function ExpenseForm({ opened }: { opened?: Saved }) {
+export const ExpenseForm = memo(function ExpenseForm({ opened }: { opened?: Saved }) {
   const { t } = useTranslation('bills')
   const today = useToday()
   const { defaultCurrency } = useUser()
@@ -56,18 +55,15 @@ export function ExpenseForm({ opened }: { opened?: Saved }) {
       title={t(opened ? 'form.editTitle' : 'form.newTitle')}
       backTo="/expenses"
       footer={
-        <>
-          <FormError control={control} />
-          <Button
-            testID="save"
-            label={t('form.save')}
-            busy={formState.isSubmitting}
-            onPress={submitForm(form, saveAndLeave, { amountMinor: 'amount' })}
-          />
-        </>
+        <FormSubmit
+          control={control}
+          testID="save"
+          label={t('form.save')}
+          onPress={submitForm(form, saveAndLeave, { amountMinor: 'amount' })}
+        />
       }
     >
-      <View className="gap-4">
+      <Box className="gap-4">
         <NameField form={form} isNew={!opened} />
         <AmountField control={control} original={original} />
         <ScheduleFields control={control} today={today} />
@@ -75,11 +71,11 @@ export function ExpenseForm({ opened }: { opened?: Saved }) {
         <BelowFold>
           <OptionalFields control={control} expenseId={original?.expense.id} today={today} />
         </BelowFold>
-      </View>
+      </Box>
       {opened && (
         <DeleteBillButton id={opened.id} name={opened.fields.name} onDeleted={allowLeave} />
       )}
       {leaveSheet}
     </StackScreen>
   )
-}
+})

@@ -2,13 +2,13 @@ import type { CalendarDate } from '@dueday/dates'
 import { memo } from 'react'
 import { Controller } from 'react-hook-form'
 import { useTranslation } from 'react-i18next'
-import { View } from 'react-native'
 import { useCategoryOptions } from '@/entities/category'
 import { leadText } from '@/entities/entry'
 import { AttachmentField } from '@/features/attach-file'
 import { fieldProps } from '@/shared/lib/forms'
 import { DateField } from '@/shared/ui/date-field'
 import { FormTextField } from '@/shared/ui/form-text-field'
+import { Box } from '@/shared/ui/primitives'
 import { SelectField } from '@/shared/ui/select-field'
 import { SwitchRow } from '@/shared/ui/switch-row'
 import type { FormControl } from '../model/form-schema'
@@ -30,7 +30,7 @@ export const OptionalFields = memo(function OptionalFields({ control, expenseId,
   }))
   return (
     <>
-      <View className="flex-row flex-wrap items-start gap-x-3 gap-y-4">
+      <Box className="flex-row flex-wrap items-start gap-x-3 gap-y-4">
         <Controller
           control={control}
           name="category"
@@ -57,7 +57,7 @@ export const OptionalFields = memo(function OptionalFields({ control, expenseId,
             />
           )}
         />
-      </View>
+      </Box>
       <Controller
         control={control}
         name="autoPay"

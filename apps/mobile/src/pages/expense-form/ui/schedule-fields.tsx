@@ -3,10 +3,10 @@ import { CYCLES } from '@dueday/domain'
 import { memo } from 'react'
 import { useController } from 'react-hook-form'
 import { useTranslation } from 'react-i18next'
-import { View } from 'react-native'
 import { fieldProps } from '@/shared/lib/forms'
 import { DateField } from '@/shared/ui/date-field'
 import { FormTextField } from '@/shared/ui/form-text-field'
+import { Box } from '@/shared/ui/primitives'
 import { SelectField } from '@/shared/ui/select-field'
 import type { FormControl } from '../model/form-schema'
 
@@ -22,7 +22,7 @@ export const ScheduleFields = memo(function ScheduleFields({
   const startDate = useController({ control, name: 'startDate' })
   return (
     <>
-      <View className="flex-row flex-wrap items-start gap-x-3 gap-y-4">
+      <Box className="flex-row flex-wrap items-start gap-x-3 gap-y-4">
         <SelectField
           {...fieldProps(cycle)}
           testID="cycle"
@@ -37,7 +37,7 @@ export const ScheduleFields = memo(function ScheduleFields({
           label={t('form.startDate')}
           today={today}
         />
-      </View>
+      </Box>
       {cycle.field.value === 'custom' && (
         <FormTextField
           control={control}

@@ -3,7 +3,6 @@ import { nextDue } from '@dueday/domain'
 import { memo, useMemo } from 'react'
 import { useController, useWatch } from 'react-hook-form'
 import { useTranslation } from 'react-i18next'
-import { View } from 'react-native'
 import { dayText, isOverdue } from '@/entities/entry'
 import { useNotifications } from '@/entities/notification'
 import { useUser } from '@/entities/session'
@@ -11,6 +10,7 @@ import { now } from '@/shared/clock'
 import { dates } from '@/shared/lib/dates'
 import { Field } from '@/shared/ui/field'
 import { Notice } from '@/shared/ui/notice'
+import { Box } from '@/shared/ui/primitives'
 import { SegmentedControl } from '@/shared/ui/segmented-control'
 import { blankValues, formSchema, type FormControl } from '../model/form-schema'
 import { nextReminderDay } from '../model/next-reminder'
@@ -53,7 +53,7 @@ export const SchedulePreview = memo(function SchedulePreview({ control, original
   const question = earlier && t('form.earlierQuestion', { date: dayText(earlier.date, today) })
 
   return (
-    <View className="gap-4">
+    <Box className="gap-4">
       {question ? (
         <Field label={question}>
           <SegmentedControl
@@ -86,6 +86,6 @@ export const SchedulePreview = memo(function SchedulePreview({ control, original
             : t('form.noReminder')
         }
       />
-    </View>
+    </Box>
   )
 })

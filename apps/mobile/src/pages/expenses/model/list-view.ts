@@ -1,6 +1,6 @@
 import type { CalendarDate } from '@dueday/dates'
 import { EXPENSE_STATUSES, type Category, type Commitment } from '@dueday/domain'
-import { byNextDue, compareText, isOverdue } from '@/entities/entry'
+import { byNextDue, compareText, inDueOrder, isOverdue } from '@/entities/entry'
 import { foldText } from '@/shared/lib/fold-text'
 
 export const SORTS = ['due', 'amount', 'name'] as const
@@ -20,7 +20,7 @@ export function sortCommitments(
   sort: ListView['sort'],
   defaultCurrency: string,
 ): Commitment[] {
-  if (sort === 'due') return [...commitments].sort(byNextDue)
+  if (sort === 'due') return inDueOrder(commitments)
   // Amounts compare only within a currency, and the user's own leads.
   const keyOf = ({ name, currency }: Commitment) =>
     sort === 'name' ? foldText(name) : currency === defaultCurrency ? '' : currency

@@ -1,7 +1,7 @@
 import type { CalendarDate } from '@dueday/dates'
 import type { Commitment } from '@dueday/domain'
+import { t } from 'i18next'
 import { memo } from 'react'
-import { useTranslation } from 'react-i18next'
 import { CategoryIcon } from '@/entities/category'
 import { cycleText, dueText, dueTone, EntryRow, StatusLine } from '@/entities/entry'
 import { Card } from '@/shared/ui/card'
@@ -9,10 +9,9 @@ import { Card } from '@/shared/ui/card'
 type Props = { item: Commitment; today: CalendarDate }
 
 export const ExpenseCard = memo(function ExpenseCard({ item, today }: Props) {
-  const { t } = useTranslation('bills')
   const { next, status } = item
-  const statusText = status !== 'active' && t(`status.${status}`)
-  const kind = item.source === 'share' ? t('entry.share') : cycleText(item)
+  const statusText = status !== 'active' && t(`bills:status.${status}`)
+  const kind = item.source === 'share' ? t('bills:entry.share') : cycleText(item)
   return (
     <Card className="mx-4 my-1 py-0.5">
       <EntryRow
@@ -26,7 +25,7 @@ export const ExpenseCard = memo(function ExpenseCard({ item, today }: Props) {
               details={[statusText || kind]}
             />
           ) : (
-            <StatusLine text={statusText || t('due.none')} details={[kind]} />
+            <StatusLine text={statusText || t('bills:due.none')} details={[kind]} />
           )
         }
       />

@@ -6,7 +6,7 @@ import {
   type Entry,
   type PersonalData,
 } from '@dueday/domain'
-import { byNextDue, isOverdue } from '@/entities/entry'
+import { inDueOrder } from '@/entities/entry'
 import { remembered, rememberedCommitments } from '@/shared/store'
 
 export const SECTION_ROWS = 5
@@ -46,8 +46,10 @@ function paidToday(data: PersonalData, commitments: Commitment[], today: Calenda
 /** Each bill, share and subscription appears by its earliest open date. */
 export function agendaOf(data: PersonalData, today: CalendarDate): Agenda {
   const commitments = rememberedCommitments(data, today)
-  const open = [...commitments].sort(byNextDue).flatMap(({ next }) => next ?? [])
-  const overdue = open.filter((entry) => isOverdue(entry, today))
+  const open = inDueOrder(commitments)
+    .map(({ next }) => next)
+    .filter((next) => next !== null)
+  const overdue = open.filter(({ date }) => date < today)
   return {
     overdue,
     next: open.slice(overdue.length, overdue.length + SECTION_ROWS),

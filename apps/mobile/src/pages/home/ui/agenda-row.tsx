@@ -1,8 +1,7 @@
 import { daysBetween, type CalendarDate } from '@dueday/dates'
 import type { Category, Commitment, Entry } from '@dueday/domain'
+import { t } from 'i18next'
 import { memo } from 'react'
-import { useTranslation } from 'react-i18next'
-import { View } from 'react-native'
 import { CategoryIcon } from '@/entities/category'
 import {
   cycleText,
@@ -15,24 +14,24 @@ import {
 } from '@/entities/entry'
 import { PaidTick } from '@/features/pay-bill'
 import { Icon } from '@/shared/ui/icon'
+import { Box } from '@/shared/ui/primitives'
 
 type Props = { entry: Entry; today: CalendarDate; ticked: boolean; onTick: (entry: Entry) => void }
 
 // On the smallest phones the name needs the icon's room.
 const leading = (category: Category) => (
-  <View className="hidden min-[360px]:flex">
+  <Box className="hidden min-[360px]:flex">
     <CategoryIcon category={category} />
-  </View>
+  </Box>
 )
 
 export const AgendaRow = memo(function AgendaRow({ entry, today, ticked, onTick }: Props) {
-  const { t } = useTranslation('bills')
   const paid = (entry.state === 'paid') !== ticked
   const waitsForBank = entry.automatic && entry.state === 'due' && !isOverdue(entry, today)
   const hasTick = entry.source !== 'subscription' && !waitsForBank
   const details = [
-    entry.source === 'share' && t('entry.share'),
-    entry.automatic && !hasTick && t('entry.automatic'),
+    entry.source === 'share' && t('bills:entry.share'),
+    entry.automatic && !hasTick && t('bills:entry.automatic'),
   ]
 
   return (
@@ -43,7 +42,7 @@ export const AgendaRow = memo(function AgendaRow({ entry, today, ticked, onTick 
         paid ? (
           <StatusLine
             tone="success"
-            text={t('entry.paidFor', { date: dayText(entry.date, today) })}
+            text={t('bills:entry.paidFor', { date: dayText(entry.date, today) })}
           />
         ) : (
           <StatusLine
@@ -57,9 +56,9 @@ export const AgendaRow = memo(function AgendaRow({ entry, today, ticked, onTick 
         hasTick ? (
           <PaidTick entry={entry} paid={paid} disabled={ticked} onPress={() => onTick(entry)} />
         ) : (
-          <View className="-mr-1.5 w-11 items-center">
+          <Box className="-mr-1.5 w-11 items-center">
             <Icon name="sync" size={20} color="muted" />
-          </View>
+          </Box>
         )
       }
     />
@@ -73,7 +72,6 @@ export const TrialRow = memo(function TrialRow({
   trial: Commitment
   today: CalendarDate
 }) {
-  const { t } = useTranslation('bills')
   const count = daysBetween(today, trial.trialEndDate ?? today)
   return (
     <EntryRow
@@ -82,7 +80,7 @@ export const TrialRow = memo(function TrialRow({
       subtitle={
         <StatusLine
           tone="warning"
-          text={t('entry.trialEnds', { count })}
+          text={t('bills:entry.trialEnds', { count })}
           details={[cycleText(trial)]}
         />
       }

@@ -88,5 +88,5 @@ function Rows({ count, status, children, ...section }: RowsProps) {
 
 function SeeAll({ label, status }: { label: string; status: string }) {
   const handlePress = () => router.navigate({ pathname: '/expenses', params: { status } })
-  return <Button small variant="ghost" className="-mr-3" label={label} onPress={handlePress} />
+  return <Button small variant="ghost" label={label} onPress={handlePress} />
 }

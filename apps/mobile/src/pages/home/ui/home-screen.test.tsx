@@ -12,7 +12,7 @@ import { HomeScreen } from './home-screen'
 
 withOfflineStore()
 
-const showHome = () => showScreens({ index: { default: HomeScreen } }, '/')
+const showHome = () => showScreens({ index: HomeScreen }, '/')
 const letRowsMove = () => act(async () => jest.advanceTimersByTime(1000))
 
 it('does not take records that could not be fetched for an empty account', async () => {

@@ -1,8 +1,10 @@
 import type { CalendarDate } from '@dueday/dates'
 import type { PersonalData } from '@dueday/domain'
+import { Redirect } from 'expo-router'
 import { memo } from 'react'
 import { useTranslation } from 'react-i18next'
 import { FirstBill, StoreGate } from '@/entities/entry'
+import { useUser } from '@/entities/session'
 import { VerifyEmailOffer } from '@/features/verify-email'
 import { useToday } from '@/shared/clock'
 import { syncNow, rememberedCommitments, useScreenData } from '@/shared/store'
@@ -17,8 +19,12 @@ import { agendaOf } from '../model/agenda'
 import { AgendaSections } from './agenda-sections'
 import { MonthSummary } from './month-summary'
 
+export function HomeScreen() {
+  return useUser().mode === 'provider' ? <Redirect href="/dashboard" /> : <Home />
+}
+
 // The router draws a screen again on every navigation.
-export const HomeScreen = memo(function HomeScreen() {
+const Home = memo(function Home() {
   const { t } = useTranslation('bills')
   return (
     <TabScreen

@@ -1,13 +1,13 @@
 import type { CalendarDate } from '@dueday/dates'
 import { monthTotals, type PersonalData } from '@dueday/domain'
 import { useTranslation } from 'react-i18next'
-import { View } from 'react-native'
 import { useUser } from '@/entities/session'
 import { dates } from '@/shared/lib/dates'
 import { money } from '@/shared/lib/money'
 import { monthEntries } from '@/shared/store'
 import { Card } from '@/shared/ui/card'
 import { MoneyFigure } from '@/shared/ui/money-figure'
+import { Box } from '@/shared/ui/primitives'
 import { ProgressBar } from '@/shared/ui/progress-bar'
 import { Text } from '@/shared/ui/text'
 import { summarise, type CurrencySummary } from '../model/summary'
@@ -19,13 +19,13 @@ export function MonthSummary({ data, today }: { data: PersonalData; today: Calen
   const { currency } = main
 
   return (
-    <View className="gap-3">
-      <View>
+    <Box className="gap-3">
+      <Box>
         <Text className="text-muted">
           {t('home.total', { month: dates.format(today, 'month') })}
         </Text>
         <MoneyFigure testID="month-total" amountMinor={main.total} currency={currency} />
-      </View>
+      </Box>
       <Card className="gap-3">
         <ProgressBar
           label={t('home.progress')}
@@ -33,7 +33,7 @@ export function MonthSummary({ data, today }: { data: PersonalData; today: Calen
           max={main.total}
           color="success"
         />
-        <View className="flex-row flex-wrap justify-between gap-x-4 gap-y-2">
+        <Box className="flex-row flex-wrap justify-between gap-x-4 gap-y-2">
           <Figure
             testID="month-paid"
             label={t('home.paid')}
@@ -51,23 +51,23 @@ export function MonthSummary({ data, today }: { data: PersonalData; today: Calen
               text={owed.map((each) => money.format(each.amountMinor, each.currency)).join('\n')}
             />
           )}
-        </View>
+        </Box>
         {others.map((other) => (
           <OtherCurrency key={other.currency} {...other} />
         ))}
       </Card>
-    </View>
+    </Box>
   )
 }
 
 function Figure({ label, text, testID }: { label: string; text: string; testID: string }) {
   return (
-    <View className="grow">
+    <Box className="grow">
       <Text variant="muted">{label}</Text>
       <Text variant="strong" testID={testID}>
         {text}
       </Text>
-    </View>
+    </Box>
   )
 }
 
@@ -75,14 +75,14 @@ function OtherCurrency({ currency, total, paid, leftToPay }: CurrencySummary) {
   const { t } = useTranslation('bills')
   const format = (amountMinor: number) => money.format(amountMinor, currency)
   return (
-    <View testID={`month-${currency}`} className="border-t border-subtle pt-3">
-      <View className="flex-row flex-wrap justify-between gap-x-3">
+    <Box testID={`month-${currency}`} className="border-t border-subtle pt-3">
+      <Box className="flex-row flex-wrap justify-between gap-x-3">
         <Text className="font-medium">{t('home.otherCurrency', { currency })}</Text>
         <Text variant="strong">{format(total)}</Text>
-      </View>
+      </Box>
       <Text variant="muted">
         {t('home.otherProgress', { paid: format(paid), left: format(leftToPay) })}
       </Text>
-    </View>
+    </Box>
   )
 }

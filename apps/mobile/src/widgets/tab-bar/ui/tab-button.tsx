@@ -25,10 +25,7 @@ export function TabButton({ tab, active, ...presses }: Props) {
         variant="caption"
         numberOfLines={1}
         maxFontSizeMultiplier={1.1}
-        className={cn(
-          'text-[12px] leading-[16px] tracking-tight',
-          active && 'font-medium text-on-tint',
-        )}
+        className={cn('tracking-tight', active && 'font-medium text-on-tint')}
       >
         {t(`tabs.${tab.label}`)}
       </Text>
