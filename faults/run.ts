@@ -31,7 +31,8 @@ if (error) {
   console.error(z.prettifyError(error))
   process.exit(2)
 }
-const { short, seed = short ? SHORT_SEED : randomInt(1_000_000) } = options
+const { scenarios, database: chosenDatabase, short } = options
+const { seed = short ? SHORT_SEED : randomInt(1_000_000) } = options
 
 const secondsSince = (start: number) => `${Math.round((performance.now() - start) / 1000)} s`
 const cleanUps = new Set<() => unknown>()
@@ -65,21 +66,24 @@ async function attempt({ name, run }: Scenario, database: DatabaseKind) {
   return outcome
 }
 
-for (const signal of ['SIGINT', 'SIGTERM']) {
-  process.once(signal, () => cleanUp([...cleanUps]).finally(() => process.exit(130)))
+// A cluster or a mount would outlive this process.
+for (const event of ['SIGINT', 'SIGTERM', 'uncaughtException']) {
+  process.once(event, (cause) => {
+    console.error(cause)
+    void cleanUp([...cleanUps]).finally(() => process.exit(1))
+  })
+}
+
+function databasesFor({ name, databases = DATABASES, shortOn }: Scenario) {
+  if (scenarios.length > 0 && !scenarios.includes(name)) return []
+  const only = chosenDatabase ?? (short ? shortOn : undefined)
+  return databases.filter((database) => !only || database === only)
 }
 
 console.log(`Seed ${seed}`)
 await buildServer()
-const runs = SCENARIOS.filter(
-  ({ name }) => options.scenarios.length === 0 || options.scenarios.includes(name),
-).flatMap((scenario) =>
-  (scenario.databases ?? DATABASES)
-    .filter(
-      (database) =>
-        database === (options.database ?? (short ? scenario.shortOn : null) ?? database),
-    )
-    .map((database) => () => attempt(scenario, database)),
+const runs = SCENARIOS.flatMap((scenario) =>
+  databasesFor(scenario).map((database) => () => attempt(scenario, database)),
 )
 // Much of a run is spent waiting for time-outs, so several share the cores well.
 const outcomes = await pMap(runs, (run) => run(), { concurrency: short ? 6 : 3 })

@@ -37,6 +37,8 @@ export function createApi(context: Context, routes: Routes[], trustProxy?: strin
     logController: new LogController({ disableRequestLogging: true }),
     bodyLimit: MAX_JSON_BYTES,
     requestTimeout: RECEIVE_WITHIN_MS,
+    // A request that arrives on an open connection during shutdown is served like any other.
+    return503OnClosing: false,
     trustProxy,
     clientErrorHandler: answerUnreadable,
     frameworkErrors: answerError,
