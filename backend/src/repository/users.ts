@@ -25,6 +25,18 @@ export function findUsers(db: Db, ids: readonly string[]): Promise<UserRow[]> {
     .execute()
 }
 
+export type Recipient = Pick<UserRow, 'id' | 'email' | 'timeZone'>
+
+/** Those of the users who may still be alerted. */
+export function findRecipients(db: Db, ids: readonly string[]): Promise<Recipient[]> {
+  return db
+    .selectFrom('users')
+    .select(['id', 'email', 'timeZone'])
+    .where(isOneOf(db, 'id', ids))
+    .where('deletionRequestedAt', 'is', null)
+    .execute()
+}
+
 export function lockUser(db: Db, id: string): Promise<UserRow | undefined> {
   return db
     .selectFrom('users')

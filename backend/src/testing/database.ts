@@ -16,10 +16,10 @@ export async function openTestDatabase() {
     return { database, url: undefined }
   }
   const name = `test_${randomUUID().replaceAll('-', '')}`
-  const admin = openPostgres(TEST_DATABASE_URL, () => {}).db
+  const admin = openPostgres(TEST_DATABASE_URL).db
   await sql`create database ${sql.id(name)}`.execute(admin)
   const url = new URL(`/${name}`, TEST_DATABASE_URL)
-  const database = openPostgres(url.href, () => {})
+  const database = openPostgres(url.href)
   onTestFinished(async () => {
     await database.db.destroy()
     await sql`drop database ${sql.id(name)} with (force)`.execute(admin)

@@ -1,11 +1,31 @@
-import { sql, type Insertable, type RawBuilder, type Selectable, type Updateable } from 'kysely'
+import {
+  CompiledQuery,
+  sql,
+  type Insertable,
+  type RawBuilder,
+  type Selectable,
+  type Updateable,
+} from 'kysely'
 import type { Tables } from '../tables'
 import type { Db } from './database'
-import { selectGiven } from './dialect'
+import { isPostgres } from './dialect'
+import { EachOf } from './sqlite-statements'
+
+const quoted = (names: string[]) => names.map((name) => `"${name}"`).join()
+
+// PostgreSQL is quickest with one statement for all rows, and SQLite with one for each.
+const fromJson = (table: string) => `json_populate_recordset(null::"${table}", $1) as given`
+
+async function runFor<Returned>(db: Db, text: string, columns: string[], rows: readonly object[]) {
+  const valuesOf = (row: object) => columns.map((column) => Reflect.get(row, column))
+  const given = isPostgres(db) ? JSON.stringify(rows) : new EachOf(rows.map(valuesOf))
+  const run = (on: Db) => on.executeQuery<Returned>(CompiledQuery.raw(text, [given]))
+  return (await (db.isTransaction ? run(db) : db.transaction().execute(run))).rows
+}
 
 /**
- * One statement for any number of rows, which all have the same columns. `ending` may hold
- * `on conflict` and `returning` clauses.
+ * Inserts any number of rows, which all have the same columns. `ending` may hold
+ * `on conflict` and `returning` clauses, and never a value.
  */
 export async function insertMany<
   Table extends keyof Tables,
@@ -18,25 +38,25 @@ export async function insertMany<
 ): Promise<Returned[]> {
   if (!rows[0]) return []
   const columns = Object.keys(rows[0])
-  const names = sql.raw(columns.map((column) => `"${column}"`).join())
-  const given = selectGiven(db, table, columns, rows)
-  const query = sql<Returned>`insert into ${sql.table(table)} (${names}) ${given} ${ending}`
-  return (await query.execute(db)).rows
+  const source = isPostgres(db)
+    ? `select ${quoted(columns)} from ${fromJson(table)}`
+    : `values (${columns.map(() => '?').join()})`
+  const text = `insert into "${table}" (${quoted(columns)}) ${source} ${ending.compile(db).sql}`
+  return runFor(db, text, columns, rows)
 }
 
-/** Sets the other columns of each row, found by its `id`, in one statement. */
+/** Sets the other columns of each row, found by its `id`. */
 export async function updateMany<Table extends keyof Tables>(
   db: Db,
   table: Table,
   rows: readonly (Updateable<Tables[Table]> & { id: string })[],
 ): Promise<void> {
   if (!rows[0]) return
-  const columns = Object.keys(rows[0])
-  const changed = columns.filter((column) => column !== 'id')
-  const assignments = sql.raw(changed.map((column) => `"${column}" = given."${column}"`).join())
-  await sql`
-    update ${sql.table(table)} set ${assignments}
-    from (${selectGiven(db, table, columns, rows)}) as given
-    where ${sql.table(table)}.id = given.id
-  `.execute(db)
+  const changed = Object.keys(rows[0]).filter((column) => column !== 'id')
+  const set = (value: (column: string) => string) =>
+    `update "${table}" set ${changed.map((column) => `"${column}" = ${value(column)}`).join()}`
+  const text = isPostgres(db)
+    ? `${set((column) => `given."${column}"`)} from ${fromJson(table)} where "${table}".id = given.id`
+    : `${set(() => '?')} where id = ?`
+  await runFor(db, text, [...changed, 'id'], rows)
 }

@@ -1,4 +1,4 @@
-// All that differs between SQLite and PostgreSQL.
+// What differs between SQLite and PostgreSQL, apart from the writes in bulk.ts.
 import { PostgresAdapter, sql, type Kysely, type RawBuilder, type SqlBool } from 'kysely'
 
 type AnyDb = Pick<Kysely<unknown>, 'getExecutor'>
@@ -35,16 +35,4 @@ export function isOneOf(db: AnyDb, column: string, values: readonly string[]): R
   return isPostgres(db)
     ? sql`${sql.ref(column)} = any(${values})`
     : sql`${sql.ref(column)} in (select value from json_each(${JSON.stringify(values)}))`
-}
-
-/** A query that returns `rows` as some columns of `table`, from one parameter. */
-export function selectGiven(db: AnyDb, table: string, columns: string[], rows: readonly object[]) {
-  const json = JSON.stringify(rows)
-  if (isPostgres(db)) {
-    const names = sql.raw(columns.map((column) => `"${column}"`).join())
-    return sql`select ${names} from json_populate_recordset(null::${sql.table(table)}, ${json})`
-  }
-  const values = sql.raw(columns.map((column) => `value->>'${column}' as "${column}"`).join())
-  // Without a `where`, SQLite reads a following `on conflict` as a join's condition.
-  return sql`select ${values} from json_each(${json}) where true`
 }

@@ -1,65 +1,74 @@
+import { setImmediate as nextTurn } from 'node:timers/promises'
 import { CompiledQuery } from 'kysely'
 import type { Database, Db } from './database'
 
-interface Waiting {
+interface Member {
   /** Resolves to the function that hands over its result once the commit is on disk. */
   run(db: Db): Promise<() => void>
   reject(error: unknown): void
 }
 
+// Requests wait while a group runs, so a long one is closed and the rest form the next.
+const GROUP_MS = 15
+
 const SAVEPOINT = CompiledQuery.raw('savepoint member')
 const UNDO = CompiledQuery.raw('rollback to member')
 const RELEASE = CompiledQuery.raw('release member')
 
+async function runInSavepoint(db: Db, member: Member) {
+  await db.executeQuery(SAVEPOINT)
+  const answer = await member.run(db).catch(async (error: unknown) => {
+    // After a full disk SQLite has ended the whole transaction, and every member fails.
+    await db.executeQuery(UNDO).catch(() => Promise.reject(error))
+    return () => member.reject(error)
+  })
+  await db.executeQuery(RELEASE)
+  return answer
+}
+
 /**
- * Runs the transactions that arrive in one turn of the event loop under a single commit, each in a
- * savepoint of its own. They share one flush to disk, and waiting for that turn keeps a job's
- * batches from starving requests.
+ * Runs the transactions that arrive in one turn of the event loop under a single commit. They share
+ * one flush to disk, and waiting for that turn keeps a job's batches from starving requests.
  */
 export function groupCommits(connection: Db): Database['transaction'] {
-  let waiting: Waiting[] = []
+  const waiting: Member[] = []
+  let isCommitting = false
 
-  async function runAlone(db: Db, member: Waiting) {
-    await db.executeQuery(SAVEPOINT)
-    const answer = await member.run(db).catch(async (error: unknown) => {
-      // After a full disk SQLite has ended the whole transaction, and every member fails.
-      await db.executeQuery(UNDO).catch(() => Promise.reject(error))
-      return () => member.reject(error)
-    })
-    await db.executeQuery(RELEASE)
-    return answer
+  async function commitGroup() {
+    const group: Member[] = []
+    const answers: (() => void)[] = []
+    async function runMembers(db: Db) {
+      const closesAt = performance.now() + GROUP_MS
+      for (let member; performance.now() < closesAt && (member = waiting.shift());) {
+        // A savepoint copies each page before it changes. The first member has nobody to spare.
+        const isFirst = group.push(member) === 1
+        answers.push(await (isFirst ? member.run(db) : runInSavepoint(db, member)))
+      }
+    }
+    try {
+      await connection.transaction().execute(runMembers)
+      for (const answer of answers) answer()
+    } catch (error) {
+      const failed = group.length > 0 ? group : waiting.splice(0)
+      for (const member of failed) member.reject(error)
+    }
   }
 
   async function commitWaiting() {
-    const group = waiting
-    waiting = []
-    const answers: (() => void)[] = []
-    let cause: unknown
-    try {
-      await connection.transaction().execute(async (db) => {
-        try {
-          for (const member of group) answers.push(await runAlone(db, member))
-        } catch (error) {
-          // Kysely's rollback fails in turn, and would hide this.
-          cause = error
-          throw error
-        }
-      })
-      for (const answer of answers) answer()
-    } catch (error) {
-      for (const member of group) member.reject(cause ?? error)
-    }
+    isCommitting = true
+    while (waiting.length > 0) await nextTurn().then(commitGroup)
+    isCommitting = false
   }
 
   return (run) =>
     new Promise((resolve, reject) => {
-      const member: Waiting = {
+      waiting.push({
         reject,
         async run(db) {
           const result = await run(db)
           return () => resolve(result)
         },
-      }
-      if (waiting.push(member) === 1) setImmediate(commitWaiting)
+      })
+      if (!isCommitting) void commitWaiting()
     })
 }

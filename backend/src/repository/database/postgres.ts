@@ -2,20 +2,28 @@ import { Kysely, PostgresDialect } from 'kysely'
 import pg from 'pg'
 import type { Tables } from '../tables'
 import type { Database, Db } from './database'
+import { watchSilence } from './watch-silence'
 
 const DEADLOCK = '40P01'
 const MAX_TRIES = 4
 
-export function openPostgres(url: string, onConnectionLost: (error: Error) => void): Database {
+export function openPostgres(url: string): Database {
   // Instants, amounts and their sums all fit a JavaScript number.
   const types = new pg.TypeOverrides()
   types.setTypeParser(pg.types.builtins.INT8, Number)
   types.setTypeParser(pg.types.builtins.NUMERIC, Number)
 
-  const pool = new pg.Pool({ connectionString: url, max: 16, connectionTimeoutMillis: 5000, types })
-  pool.on('error', onConnectionLost)
-  // A connection that breaks while in use also fails its query, which is where that is handled.
-  pool.on('connect', (client) => client.on('error', () => {}))
+  const pool = new pg.Pool({
+    connectionString: url,
+    max: 16,
+    connectionTimeoutMillis: 5000,
+    // A frozen process must not hold its rows for ever.
+    idle_in_transaction_session_timeout: 60_000,
+    types,
+  })
+  // An idle connection that breaks is replaced. One in use fails its query, where that is handled.
+  pool.on('error', () => {}).on('connect', (client) => client.on('error', () => {}))
+  watchSilence(pool, url)
   const db = new Kysely<Tables>({ dialect: new PostgresDialect({ pool }) })
 
   async function transaction<Result>(run: (db: Db) => Promise<Result>) {

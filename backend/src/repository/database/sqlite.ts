@@ -6,15 +6,13 @@ import {
   SqliteDialect,
   SqliteDriver,
   type DatabaseConnection,
-  type SqliteDatabase,
 } from 'kysely'
 import type { Tables } from '../tables'
 import type { Database } from './database'
 import { groupCommits } from './group-commits'
+import { cachedStatements } from './sqlite-statements'
 
-const MAX_CACHED_STATEMENTS = 500
-
-function connect(file: string): SqliteDatabase {
+export function connectSqlite(file: string): BetterSqlite3.Database {
   const connection = new BetterSqlite3(file, { timeout: 10_000 })
   connection.pragma('journal_mode = WAL')
   // The default under WAL can lose acknowledged commits in a power cut.
@@ -22,23 +20,27 @@ function connect(file: string): SqliteDatabase {
   connection.pragma('foreign_keys = ON')
   // Deleted accounts and sent codes must not linger in free pages.
   connection.pragma('secure_delete = ON')
-
-  const statements = new Map<string, BetterSqlite3.Statement>()
-  return {
-    close: () => connection.close(),
-    prepare(text) {
-      if (statements.size > MAX_CACHED_STATEMENTS) statements.clear()
-      const statement = statements.get(text) ?? connection.prepare(text)
-      statements.set(text, statement)
-      return statement
-    },
-  }
+  // In a file, a savepoint's copies of pages take a fifth of a job's time.
+  connection.pragma('temp_store = MEMORY')
+  connection.pragma('cache_size = -32000')
+  // A job changes the same index pages in batch after batch, and a checkpoint writes each once.
+  connection.pragma('wal_autocheckpoint = 8000')
+  return connection
 }
 
-// A deferred transaction that starts to write fails at once if another process wrote meanwhile.
-class ImmediateDriver extends SqliteDriver {
+class Driver extends SqliteDriver {
+  constructor(private readonly sqlite: BetterSqlite3.Database) {
+    super({ database: { close: () => sqlite.close(), prepare: cachedStatements(sqlite) } })
+  }
+
+  // A deferred transaction that starts to write fails at once if another process wrote meanwhile.
   override async beginTransaction(connection: DatabaseConnection) {
     await connection.executeQuery(CompiledQuery.raw('begin immediate'))
+  }
+
+  // After a full disk SQLite has rolled back already, and an error here would hide the cause.
+  override async rollbackTransaction(connection: DatabaseConnection) {
+    if (this.sqlite.inTransaction) await super.rollbackTransaction(connection)
   }
 }
 
@@ -51,9 +53,9 @@ class TransactionalAdapter extends SqliteAdapter {
 
 /** `file` may be `:memory:`. */
 export function openSqlite(file: string): Database {
-  const config = { database: connect(file) }
-  const dialect = Object.assign(new SqliteDialect(config), {
-    createDriver: () => new ImmediateDriver(config),
+  const database = connectSqlite(file)
+  const dialect = Object.assign(new SqliteDialect({ database }), {
+    createDriver: () => new Driver(database),
     createAdapter: () => new TransactionalAdapter(),
   })
   const db = new Kysely<Tables>({ dialect })

@@ -3,12 +3,17 @@ import { expect, it } from 'vitest'
 import { startServer } from '../../testing/server'
 
 it('lasts 90 days from its last use', async () => {
-  const { clock, signUpVerified } = await startServer()
+  const { clock, context, signUpVerified } = await startServer()
   const owner = await signUpVerified()
   const statuses = []
   for (const idleMs of [90 * DAY_MS - 1, 90 * DAY_MS - 1, 90 * DAY_MS]) {
     clock.set(clock.now() + idleMs)
     statuses.push((await owner.send('GET', '/me')).status)
+    // The use is noted after the answer.
+    const noted = () => context.db.selectFrom('sessions').select('lastUsedAt').execute()
+    if (statuses.at(-1) === 200) {
+      await expect.poll(noted, { timeout: 60_000 }).toContainEqual({ lastUsedAt: clock.now() })
+    }
   }
   expect(statuses).toEqual([200, 200, 401])
 })

@@ -3,6 +3,7 @@ import { DAY_MS, MINUTE_MS } from '@dueday/dates'
 import { deleteSession, findSession, insertSession, touchSession } from '../../repository/sessions'
 import type { UserRow } from '../../repository/tables/accounts'
 import type { Context } from '../context'
+import { logFailure } from '../health'
 import { Refusal } from '../refusal'
 import { digest, newToken } from '../secrets'
 import type { Work } from '../work'
@@ -46,10 +47,10 @@ export async function checkSession(context: Context, token = ''): Promise<Signed
     return new Refusal('unauthenticated', 'unauthenticated', 'Sign in to continue')
   }
   if (now - found.lastUsedAt >= NOTE_USE_EVERY_MS) {
-    // Reads go on while the disk is full.
-    await context
+    // A read neither waits for the disk nor fails when it is full.
+    void context
       .transaction((db) => touchSession(db, tokenHash, now))
-      .catch((err: unknown) => context.log.warn({ err }, 'A session’s use was not noted'))
+      .catch((err: unknown) => logFailure(context, err, 'A session’s use was not noted'))
   }
   return { user: found, tokenHash, codeEnteredAt: found.codeEnteredAt }
 }

@@ -4,6 +4,7 @@ import { v7 as newId } from 'uuid'
 import type { UserRow } from '../../repository/tables/accounts'
 import { insertUser, lockUser, updateUser } from '../../repository/users'
 import type { Context } from '../context'
+import { noteOutage } from '../outages'
 import { conflict, Refusal } from '../refusal'
 import { transact, type Work } from '../work'
 
@@ -84,7 +85,7 @@ export async function updateProfile(context: Context, userId: string, patch: Pro
     // The profile is saved, and the inbox fills whether or not push works.
     context.push
       .register(patch.pushToken, userId)
-      .catch((err: unknown) => context.log.warn({ err }, 'A push token was not registered'))
+      .catch((err: unknown) => noteOutage(context, 'push', err))
   }
   return toUser(user)
 }

@@ -1,9 +1,12 @@
 import { HOUR_MS, MINUTE_MS } from '@dueday/dates'
 import pMap from 'p-map'
-import pTimeout from 'p-timeout'
+import { inGroups } from '../../gateways/billing/in-groups'
 import { claimDeliveries, deleteDeliveries, postponeDeliveries } from '../../repository/outbox'
 import type { OutboxRow } from '../../repository/tables/alerts'
 import type { Context } from '../context'
+import { logFailure } from '../health'
+import { noteOutage, noteWorking } from '../outages'
+import { withinTime } from '../within-time'
 
 const BATCH_SIZE = 500
 const CONCURRENCY = { mail: 8, push: 64 }
@@ -13,19 +16,15 @@ const SEND_TIMEOUT_MS = 25_000
 
 const retryDelay = (tries: number) => Math.min(MINUTE_MS * 2 ** tries, HOUR_MS)
 
-function send({ mailer, push }: Context, { channel, recipient, payload }: OutboxRow) {
+function send({ mailer, push }: Context, { id, channel, recipient, payload }: OutboxRow) {
   return channel === 'mail'
-    ? mailer.send(JSON.parse(payload))
+    ? mailer.send(JSON.parse(payload), id)
     : push.send(recipient, JSON.parse(payload))
 }
 
-/**
- * Sends one batch. Each delivery's retry is booked before it is tried, so a failure and a crash are
- * the same case. Its row, and with it the text, is erased once it is sent or has expired.
- */
-export async function deliverBatch(context: Context, channel: OutboxRow['channel']) {
-  const now = context.clock.now()
-  const batch = await context.transaction(async (db) => {
+/** Each delivery's retry is booked before it is tried, so a failure and a crash are the same case. */
+function claimBatch(context: Context, channel: OutboxRow['channel'], now: number) {
+  return context.transaction(async (db) => {
     const rows = await claimDeliveries(db, channel, now, BATCH_SIZE)
     const retries = rows.map(({ id, tries, expiresAt }) => ({
       id,
@@ -35,23 +34,37 @@ export async function deliverBatch(context: Context, channel: OutboxRow['channel
     await postponeDeliveries(db, retries)
     return rows
   })
+}
 
-  const done: string[] = []
+/** Sends one batch. A delivery's row, and with it the text, goes once it is sent or has expired. */
+export async function deliverBatch(context: Context, channel: OutboxRow['channel']) {
+  const now = context.clock.now()
+  const batch = await claimBatch(context, channel, now)
+  // Without delay, so that a crash repeats few. A row that stays behind is only sent again.
+  const erase = inGroups((ids: string[]) =>
+    context
+      .transaction((db) => deleteDeliveries(db, ids))
+      .catch((error: unknown) => logFailure(context, error, 'Sent deliveries were not erased')),
+  )
+  const erased: Promise<unknown>[] = []
   const errors: unknown[] = []
-  const attempt = async (row: OutboxRow) => {
+  let sent = 0
+  async function attempt(row: OutboxRow) {
     if (context.clock.now() - now > BATCH_TIME_MS) return
     try {
-      if (row.expiresAt > now) await pTimeout(send(context, row), { milliseconds: SEND_TIMEOUT_MS })
-      done.push(row.id)
+      if (row.expiresAt > now) {
+        await withinTime(SEND_TIMEOUT_MS, send(context, row))
+        sent += 1
+      }
+      erased.push(erase(row.id))
     } catch (error) {
       errors.push(error)
     }
   }
   await pMap(batch, attempt, { concurrency: CONCURRENCY[channel] })
 
-  if (errors.length > 0) {
-    context.log.warn({ err: errors[0] }, `${errors.length} ${channel} deliveries will be retried`)
-  }
-  if (done.length > 0) await context.transaction((db) => deleteDeliveries(db, done))
+  if (sent > 0) noteWorking(context, channel)
+  else if (errors.length > 0) noteOutage(context, channel, errors[0])
+  await Promise.all(erased)
   return batch.length
 }

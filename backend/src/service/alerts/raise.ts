@@ -7,9 +7,8 @@ import {
   insertOccasions,
   toNotification,
 } from '../../repository/notifications'
-import type { UserRow } from '../../repository/tables/accounts'
 import type { NotificationRow, OutboxRow } from '../../repository/tables/alerts'
-import { findUsers } from '../../repository/users'
+import { findRecipients, type Recipient } from '../../repository/users'
 import { LOCALE, texts } from '../texts'
 import type { Work } from '../work'
 import { pushDelivery } from './deliveries'
@@ -21,14 +20,14 @@ export interface RaisedAlert {
 }
 
 interface Shared extends RaisedAlert {
-  user: UserRow
+  user: Recipient
   keys: string[]
 }
 
 /** Drops the occasions that were alerted before, and joins those that share a slot. */
 async function freshAlerts({ db }: Work, raised: RaisedAlert[]): Promise<Shared[]> {
-  const found = await findUsers(db, [...new Set(raised.map(({ userId }) => userId))])
-  const users = new Map(found.filter((u) => u.deletionRequestedAt === null).map((u) => [u.id, u]))
+  const found = await findRecipients(db, [...new Set(raised.map(({ userId }) => userId))])
+  const users = new Map(found.map((user) => [user.id, user]))
   const occasions = raised
     .filter(({ userId }) => users.has(userId))
     .map(({ userId, alert }) => ({ userId, key: alert.key }))
