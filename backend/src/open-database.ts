@@ -11,7 +11,7 @@ const BETWEEN_TRIES_MS = 200
 
 export function connectPostgres(url: string): Database {
   // An outage is logged once, by the first query that meets it.
-  return openPostgres(url, () => {})
+  return openPostgres(url)
 }
 
 function connect(settings: Settings): Database {

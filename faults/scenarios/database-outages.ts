@@ -31,7 +31,7 @@ const freeze: Outage = async ({ url, directory }, { defer }) => {
   const thaw = () => signalAll(frozen.splice(0), 'SIGCONT')
   defer(thaw)
 
-  const { db } = openPostgres(url, () => {})
+  const { db } = openPostgres(url)
   await ping(db)
   signalAll(frozen, 'SIGSTOP')
   // No session can begin now, and those that had begun get a moment to show.
@@ -47,7 +47,7 @@ const freeze: Outage = async ({ url, directory }, { defer }) => {
 
 /** Silence alone must not be taken for a hang, or a long migration could never finish. */
 async function runLongStatement({ url }: PostgresCluster) {
-  const { db } = openPostgres(url, () => {})
+  const { db } = openPostgres(url)
   await sql`select pg_sleep(7)`.execute(db).finally(() => db.destroy())
 }
 

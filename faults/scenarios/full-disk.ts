@@ -21,7 +21,7 @@ async function databaseOn(disk: string, run: Run): Promise<string> {
   const cluster = await startCluster(run)
   const { uid, gid } = statSync(cluster.directory)
   chownSync(disk, uid, gid)
-  const { db } = openPostgres(cluster.url, () => {})
+  const { db } = openPostgres(cluster.url)
   await sql`create tablespace small location ${sql.lit(disk)}`.execute(db)
   await sql`create database dueday tablespace small`.execute(db)
   await db.destroy()

@@ -15,7 +15,7 @@ export async function settle(site: Installation): Promise<void> {
   const database =
     site.database === 'sqlite'
       ? openSqlite(join(location, 'dueday.sqlite'))
-      : openPostgres(location, () => {})
+      : openPostgres(location)
   const context = createContext(database, { clock })
   const horizon = clock.now() + HOUR_MS
   const isIdle = () =>

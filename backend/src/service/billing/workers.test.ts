@@ -17,7 +17,7 @@ it.runIf(onPostgres)(
     await seedSubscribers(context, studio.plan.id, SUBSCRIBERS)
 
     const workers = [1, 2].map(() => {
-      const database = openPostgres(databaseUrl, () => {})
+      const database = openPostgres(databaseUrl)
       onTestFinished(() => database.db.destroy())
       return createContext(database, { clock })
     })
