@@ -10,7 +10,7 @@ export interface Mailer {
   /** False where mail is only printed, so that people are told to share links themselves. */
   reachesPeople: boolean
   /** A crash can repeat a mail that was under way. Its `id` then stays the same. */
-  send(mail: Mail, id?: string): Promise<void>
+  send(mail: Mail, id: string): Promise<void>
 }
 
 export function createSmtpMailer(url: string, from: string): Mailer {
@@ -21,7 +21,7 @@ export function createSmtpMailer(url: string, from: string): Mailer {
     reachesPeople: true,
     async send({ to, subject, text }, id) {
       // Mailboxes drop a second mail with the same Message-ID.
-      const messageId = id && `<${id}@${domain}>`
+      const messageId = `<${id}@${domain}>`
       await transport.sendMail({ to: { name: '', address: to }, subject, text, messageId })
     },
   }
