@@ -52,8 +52,8 @@ export function cacheStore(storage: AccountStorage) {
     const head = heads.get(HEAD)
     if (!head) return { cache: EMPTY_CACHE, damaged: heads.has(HEAD) }
 
+    const shards = await storage.read(Object.keys(head.shards), isShard)
     expected = head.shards
-    const shards = await storage.read(Object.keys(expected), isShard)
     const byKind = new Map(RECORD_KINDS.map((kind) => [kind, new Map<string, Row>()]))
     let { cursor } = head
     let damaged = false

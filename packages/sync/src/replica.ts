@@ -9,7 +9,7 @@ import { cacheStore } from './cache-store'
 import { editQueue, type NewEdit, type QueueEntry } from './edit-queue'
 import { inTurn } from './in-turn'
 import { puller } from './pull'
-import { NO_RECORDS, withChanges, type Records } from './records'
+import { EMPTY_CACHE, NO_RECORDS, withChanges, type Records } from './records'
 import { openServerClock } from './server-clock'
 import { replay } from './view'
 
@@ -42,8 +42,9 @@ export async function openReplica({ user, send, deviceNow, newId, ...options }: 
   const stored = cacheStore(storage)
   const queue = editQueue(storage)
   const [opened, lostEdits, clock] = await Promise.all([
-    stored.load(),
-    queue.adopt(),
+    stored.load().catch(() => ({ cache: EMPTY_CACHE, damaged: true })),
+    // Every sync looks for stored edits again, and reports it if they still cannot be read.
+    queue.adopt().catch(() => false),
     openServerClock(storage, deviceNow),
   ])
   const listeners = new Set<() => void>()

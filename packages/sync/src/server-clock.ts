@@ -10,7 +10,8 @@ const isReading = shaped<{ offset: number; syncedAt: number }>({
 
 /** The device's clock, corrected by the server's at each sync. */
 export async function openServerClock(storage: AccountStorage, deviceNow: () => number) {
-  let reading = (await storage.readOne(NAME, isReading)) ?? { offset: 0, syncedAt: 0 }
+  const stored = await storage.readOne(NAME, isReading).catch(() => undefined)
+  let reading = stored ?? { offset: 0, syncedAt: 0 }
   const corrected = (deviceTime: number) => deviceTime + reading.offset
 
   return {
