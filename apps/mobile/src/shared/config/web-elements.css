@@ -82,5 +82,9 @@
   .scene[aria-hidden='true'] {
     z-index: -1;
     content-visibility: hidden;
+
+    @supports not (content-visibility: hidden) {
+      visibility: hidden;
+    }
   }
 }
