@@ -1,5 +1,6 @@
 import type { CategoryCost } from '@dueday/domain'
 import { useTranslation } from 'react-i18next'
+import { View } from 'react-native'
 import { CategoryIcon } from '@/entities/category'
 import { money } from '@/shared/lib/money'
 import { Card } from '@/shared/ui/card'
@@ -18,16 +19,22 @@ export function CategoriesSection({ categories, currency }: Props) {
         <Text variant="muted">{t('categories.hint')}</Text>
         <PieChart categories={categories} />
         {categories.map(({ category, amountMinor, percent }) => (
-          <Row
-            key={category}
-            testID={`category-${category}`}
-            leading={<CategoryIcon category={category} />}
-            title={t(`bills:category.${category}`)}
-            subtitle={
-              percent > 0 ? t('categories.percent', { percent }) : t('categories.underOnePercent')
-            }
-            value={money.format(amountMinor, currency)}
-          />
+          // Beside the row, which drops its own icon for large text. This one is the chart's key.
+          <View key={category} className="flex-row items-center gap-3">
+            <CategoryIcon category={category} />
+            <View className="flex-1">
+              <Row
+                testID={`category-${category}`}
+                title={t(`bills:category.${category}`)}
+                subtitle={
+                  percent > 0
+                    ? t('categories.percent', { percent })
+                    : t('categories.underOnePercent')
+                }
+                value={money.format(amountMinor, currency)}
+              />
+            </View>
+          </View>
         ))}
       </Card>
     </Section>
