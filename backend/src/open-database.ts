@@ -9,13 +9,8 @@ import { refuseSetting, sqliteFile, type Settings } from './settings'
 
 const BETWEEN_TRIES_MS = 200
 
-export function connectPostgres(url: string): Database {
-  // An outage is logged once, by the first query that meets it.
-  return openPostgres(url)
-}
-
 function connect(settings: Settings): Database {
-  if (settings.databaseUrl) return connectPostgres(settings.databaseUrl)
+  if (settings.databaseUrl) return openPostgres(settings.databaseUrl)
   mkdirSync(settings.dataDirectory, { recursive: true, mode: 0o700 })
   return openSqlite(sqliteFile(settings))
 }

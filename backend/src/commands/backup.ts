@@ -1,4 +1,4 @@
-import { connectPostgres } from '../open-database'
+import { openPostgres } from '../repository/database/postgres'
 import { snapshotPostgres } from '../repository/transfer/from-postgres'
 import { snapshotFile } from '../repository/transfer/sqlite-file'
 import { sqliteFile, type Settings } from '../settings'
@@ -8,7 +8,7 @@ import { createWhole, requireFile } from './files'
 export async function backUp(settings: Settings, file: string): Promise<void> {
   await createWhole(file, async (draft) => {
     if (!settings.databaseUrl) return snapshotFile(requireFile(sqliteFile(settings)), draft)
-    const { db } = connectPostgres(settings.databaseUrl)
+    const { db } = openPostgres(settings.databaseUrl)
     await snapshotPostgres(db, draft).finally(() => db.destroy())
   })
   console.log(`Wrote ${file}`)

@@ -1,11 +1,11 @@
-import { connectPostgres } from '../open-database'
+import { openPostgres } from '../repository/database/postgres'
 import { migrateFile, withSoleAccess } from '../repository/transfer/sqlite-file'
 import { copyToPostgres } from '../repository/transfer/to-postgres'
 import { refuseSetting, sqliteFile, type Settings } from '../settings'
 import { requireFile } from './files'
 
 export async function fillPostgres(url: string, file: string): Promise<void> {
-  const { db } = connectPostgres(url)
+  const { db } = openPostgres(url)
   return withSoleAccess(file, (source) => copyToPostgres(source, db)).finally(() => db.destroy())
 }
 

@@ -30,6 +30,8 @@ export async function snapshotPostgres(source: Db, file: string): Promise<void> 
   const snapshot = source.transaction().setIsolationLevel('repeatable read')
   return snapshot.execute(async (db) => {
     await sql`set local statement_timeout = 0`.execute(db)
+    // PostgreSQL hears nothing while a large file is flushed.
+    await sql`set local idle_in_transaction_session_timeout = 0`.execute(db)
     // A migration that committed meanwhile could make a table look empty.
     await sql`lock table ${sql.table(DEFAULT_MIGRATION_TABLE)} in share mode`.execute(db)
     // The source's own schema, so that a newly installed release can back up before it migrates.
