@@ -95,3 +95,11 @@ it('pages records oldest first', async () => {
   expect([...first.items, ...second.items].map(({ dueDate }) => dueDate)).toEqual(dates)
   expect(second.nextCursor).toBeNull()
 })
+
+it('refuses a cursor that is no date', async () => {
+  const { user, path } = await withBill()
+  expect(await user.send('GET', `${path}/payments?cursor=later`)).toMatchObject({
+    status: 422,
+    body: { fields: { cursor: expect.any(String) } },
+  })
+})

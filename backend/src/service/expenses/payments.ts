@@ -1,8 +1,8 @@
-import type { Page, PageQuery, PaymentRecord } from '@dueday/api'
+import { dateSchema, type Page, type PageQuery, type PaymentRecord } from '@dueday/api'
 import { addDays, localDate } from '@dueday/dates'
 import {
   dueDateOn,
-  recordedDueDates,
+  recordedDueDatesAfter,
   type DueDate,
   type DueDateEdit,
   type Expense,
@@ -42,11 +42,14 @@ export async function listPayments(
   context: Context,
   owner: UserRow,
   id: string,
-  { limit, cursor = '' }: PageQuery,
+  { limit, cursor }: PageQuery,
 ): Promise<Page<PaymentRecord>> {
   const { expense } = await ownExpense(context, owner.id, id)
-  const recorded = recordedDueDates(expense, localDate(context.clock.now(), owner.timeZone))
-  const following = recorded.filter(({ date }) => date > cursor).reverse()
+  if (cursor && !dateSchema.safeParse(cursor).success) {
+    throw invalid({ cursor: 'Give the cursor of the page before' })
+  }
+  const today = localDate(context.clock.now(), owner.timeZone)
+  const following = recordedDueDatesAfter(expense, today, limit + 1, cursor)
   const { items, nextCursor } = pageOf(following, limit, ({ date }) => date)
   return { items: items.map((due) => toRecord(expense, due, owner)), nextCursor }
 }

@@ -5,7 +5,7 @@ import { nthDate } from './cadence'
 import { dueDateOn, dueDatesIn } from './due-dates'
 import { currentFields } from './expense'
 import { nextDue, openDueDates } from './open-dates'
-import { recordedDueDates } from './recorded-dates'
+import { recordedDueDatesAfter } from './recorded-dates'
 import { added, changed, changes, day, lives, marked, RANGE, terms } from './testing/lives'
 
 const open = (bill, today, count = 3) => openDueDates(bill, today, count).map(({ date }) => date)
@@ -21,7 +21,7 @@ it('shows dates from before it was added as paid, unless told otherwise', () => 
   const bill = added('2027-08-10')
   expect(nextDue(bill, '2027-08-10').date).toBe('2027-09-01')
   expect(dueDateOn(bill, '2027-08-01', '2027-08-10').state).toBe('paid')
-  expect(recordedDueDates(bill, '2027-08-10')).toEqual([])
+  expect(recordedDueDatesAfter(bill, '2027-08-10', 1)).toEqual([])
   const unpaid = marked(bill, '2027-08-10', '2027-08-01', 'due')
   expect(open(unpaid, '2027-08-10', 2)).toEqual(['2027-08-01', '2027-09-01'])
 })

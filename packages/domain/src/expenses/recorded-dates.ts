@@ -44,8 +44,3 @@ export function recordedDueDatesAfter(
   }
   return recorded
 }
-
-/** Every date that has a payment record, newest first. */
-export function recordedDueDates(expense: Expense, today: CalendarDate): DueDate[] {
-  return recordedDueDatesAfter(expense, today, Infinity).reverse()
-}
