@@ -1,4 +1,3 @@
-import type { CalendarDate } from '@dueday/dates'
 import { sql } from 'kysely'
 import { insertMany } from './database/bulk'
 import type { Db } from './database/database'
@@ -40,29 +39,4 @@ export async function updateWatches(db: Db, rows: BudgetWatchRow[]): Promise<voi
   const replace = sql`on conflict ("userId") do update
     set "wakeAt" = excluded."wakeAt", "heldMonth" = excluded."heldMonth"`
   await insertMany(db, 'budgetWatches', rows, replace)
-}
-
-type Occasion = { userId: string; day: CalendarDate; key: string }
-
-/** The `userId + key` of those that have been alerted, and the `userId + day + slot` taken. */
-export async function findAlerted(db: Db, occasions: Occasion[]) {
-  const among = (column: keyof Occasion) =>
-    isOneOf(db, column, [...new Set(occasions.map((occasion) => occasion[column]))])
-  const alerted = await db
-    .selectFrom('alertedOccasions')
-    .select(['userId', 'key'])
-    .where(among('userId'))
-    .where(among('key'))
-    .execute()
-  const sent = await db
-    .selectFrom('notifications')
-    .select(['userId', 'day', 'slot'])
-    .where(among('userId'))
-    .where(among('day'))
-    .where('type', '=', 'over_budget')
-    .execute()
-  return {
-    keys: new Set(alerted.map(({ userId, key }) => userId + key)),
-    slots: new Set(sent.map(({ userId, day, slot }) => userId + day + slot)),
-  }
 }

@@ -1,6 +1,6 @@
 import type { Notification } from '@dueday/api'
 import { sql } from 'kysely'
-import { insertMany } from './database/bulk'
+import { insertMany, updateMany } from './database/bulk'
 import type { Db } from './database/database'
 import { isOneOf } from './database/dialect'
 import type { NotificationRow } from './tables/alerts'
@@ -8,6 +8,10 @@ import type { NotificationRow } from './tables/alerts'
 interface Occasion {
   userId: string
   key: string
+}
+
+function among<Column extends string>(db: Db, rows: Record<Column, string>[], column: Column) {
+  return isOneOf(db, column, [...new Set(rows.map((row) => row[column]))])
 }
 
 export function toNotification(row: NotificationRow): Notification {
@@ -38,6 +42,36 @@ export async function insertNotifications(db: Db, rows: NotificationRow[]) {
     (await insertMany(db, 'notifications', rows, ending)).map(({ id }) => id),
   )
   return rows.filter(({ id }) => inserted.has(id))
+}
+
+type Slot = Pick<NotificationRow, 'userId' | 'day' | 'slot'>
+
+/** It may return a few too many, from other pairings of these users, days and slots. */
+export function findInSlots(db: Db, slots: Slot[]) {
+  return db
+    .selectFrom('notifications')
+    .select(['id', 'userId', 'day', 'slot'])
+    .where(among(db, slots, 'userId'))
+    .where(among(db, slots, 'day'))
+    .where(among(db, slots, 'slot'))
+    .execute()
+}
+
+export function rewordNotifications(
+  db: Db,
+  rows: Pick<NotificationRow, 'id' | 'message' | 'params' | 'read'>[],
+) {
+  return updateMany(db, 'notifications', rows)
+}
+
+/** It may return a few too many, from other pairings of these users and keys. */
+export function findOccasions(db: Db, occasions: Occasion[]) {
+  return db
+    .selectFrom('alertedOccasions')
+    .select(['userId', 'key'])
+    .where(among(db, occasions, 'userId'))
+    .where(among(db, occasions, 'key'))
+    .execute()
 }
 
 export async function findNotifications(db: Db, userId: string, ids: readonly string[]) {

@@ -1,14 +1,11 @@
-import { Migrator } from 'kysely'
 import { expect, it } from 'vitest'
 import { openTestDatabase } from '../../testing/database'
 import { migrate } from '../database/migrate'
 import { lockSplitsNaming } from '../splits'
-import { migrations } from './index'
 
 it('finds a split by an invitation that was closed before it', async () => {
   const { db } = (await openTestDatabase()).database
-  const provider = { getMigrations: async () => migrations }
-  await new Migrator({ db, provider }).migrateTo('007-attachments')
+  await migrate(db, '007-attachments')
 
   const owner = { id: 'owner', email: 'owner@example.test', displayName: 'Owner', createdAt: 0 }
   const settings = { mode: 'personal', defaultCurrency: 'USD', reminderHour: 9, timeZone: 'UTC' }

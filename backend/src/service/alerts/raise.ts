@@ -12,6 +12,7 @@ import { findRecipients, type Recipient } from '../../repository/users'
 import { LOCALE, texts } from '../texts'
 import type { Work } from '../work'
 import { pushDelivery } from './deliveries'
+import { isRestated, restateAlerts } from './restate'
 
 export interface RaisedAlert {
   userId: string
@@ -19,26 +20,34 @@ export interface RaisedAlert {
   mail: boolean | undefined
 }
 
-interface Shared extends RaisedAlert {
+interface Addressed extends RaisedAlert {
   user: Recipient
+}
+
+interface Shared extends Addressed {
   keys: string[]
 }
 
-/** Drops the occasions that were alerted before, and joins those that share a slot. */
-async function freshAlerts({ db }: Work, raised: RaisedAlert[]): Promise<Shared[]> {
+async function addressed({ db }: Work, raised: RaisedAlert[]): Promise<Addressed[]> {
   const found = await findRecipients(db, [...new Set(raised.map(({ userId }) => userId))])
   const users = new Map(found.map((user) => [user.id, user]))
-  const occasions = raised
-    .filter(({ userId }) => users.has(userId))
-    .map(({ userId, alert }) => ({ userId, key: alert.key }))
+  return raised.flatMap(({ userId, alert, mail }) => {
+    const user = users.get(userId)
+    return user ? { userId, alert, mail, user } : []
+  })
+}
+
+/** Drops the occasions that were alerted before, and joins those that share a slot. */
+async function freshAlerts({ db }: Work, raised: Addressed[]): Promise<Shared[]> {
+  const occasions = raised.map(({ userId, alert }) => ({ userId, key: alert.key }))
   const fresh = new Set((await insertOccasions(db, occasions)).map((o) => o.userId + o.key))
 
   const bySlot = new Map<string, Shared>()
-  for (const { userId, alert, mail } of raised) {
-    const user = users.get(userId)
-    if (!user || !fresh.delete(userId + alert.key)) continue
+  for (const { userId, alert, mail, user } of raised) {
     const slot = userId + alertSlot(alert)
     const first = bySlot.get(slot)
+    if (first && isRestated(alert)) first.alert = alert
+    if (!fresh.delete(userId + alert.key)) continue
     if (first) first.keys.push(alert.key)
     else bySlot.set(slot, { userId, alert, mail, user, keys: [alert.key] })
   }
@@ -75,7 +84,12 @@ function mailAlert(work: Work, { user, alert }: Shared): void {
 /** Writes a transaction's alerts to the inbox, and returns their pushes for the outbox. */
 export async function raiseAlerts(work: Work, raised: RaisedAlert[]): Promise<OutboxRow[]> {
   if (raised.length === 0) return []
-  const alerts = new Map((await freshAlerts(work, raised)).map((a) => [toRow(a, work.now), a]))
+  const wanted = await addressed(work, raised)
+  await restateAlerts(
+    work,
+    wanted.filter(({ alert }) => isRestated(alert)),
+  )
+  const alerts = new Map((await freshAlerts(work, wanted)).map((a) => [toRow(a, work.now), a]))
   const inserted = await insertNotifications(work.db, [...alerts.keys()])
   return inserted.map((row) => {
     const shared = alerts.get(row)

@@ -8,14 +8,10 @@ import {
   type Alert,
   type Budget,
 } from '@dueday/domain'
-import {
-  claimWokenWatches,
-  findAlerted,
-  updateWatches,
-  wakeWatches,
-} from '../../repository/budget-watches'
+import { claimWokenWatches, updateWatches, wakeWatches } from '../../repository/budget-watches'
 import { findBudgetsOf } from '../../repository/budgets'
 import type { Change } from '../../repository/changes'
+import { findInSlots, findOccasions } from '../../repository/notifications'
 import type { BudgetWatchRow } from '../../repository/tables/budgets'
 import type { Context } from '../context'
 import { transact, type Work } from '../work'
@@ -52,6 +48,19 @@ async function lookAt(work: Work, user: Watched, budgets: Budget[]) {
   return { user, today, earned, bills: data.expenses.length + data.splits.length }
 }
 type Look = Awaited<ReturnType<typeof lookAt>>
+
+/** The keys that have been alerted, and the slots that are taken today. */
+async function findAlerted({ db }: Work, looks: Look[]) {
+  const wanted = looks.flatMap(({ user: { id: userId }, today: day, earned }) =>
+    earned.map(({ alert }) => ({ userId, day, key: alert.key, slot: alertSlot(alert) })),
+  )
+  return {
+    keys: new Set((await findOccasions(db, wanted)).map(({ userId, key }) => userId + key)),
+    slots: new Set(
+      (await findInSlots(db, wanted)).map(({ userId, day, slot }) => userId + day + slot),
+    ),
+  }
+}
 
 /** Raises the new alerts, one for each limit today. Any other waits for tomorrow. */
 function raiseOrHold(
@@ -90,10 +99,7 @@ export function checkBudgets(context: Context): Promise<number> {
       if (bills >= MOST_BILLS) break
     }
 
-    const occasions = looks.flatMap(({ user, today, earned }) =>
-      earned.map(({ alert }) => ({ userId: user.id, day: today, key: alert.key })),
-    )
-    const alerted = await findAlerted(work.db, occasions)
+    const alerted = await findAlerted(work, looks)
     await updateWatches(
       work.db,
       looks.map((look) => raiseOrHold(work, look, alerted)),
