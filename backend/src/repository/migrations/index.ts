@@ -6,8 +6,8 @@ import * as splits from './004-splits'
 import * as billing from './005-billing'
 import * as budgets from './006-budgets'
 import * as attachments from './007-attachments'
+import * as deletion from './008-deletion'
 import * as largeProviders from './009-large-providers'
-import * as deletion from './010-deletion'
 
 // A released migration is never edited: add the next one.
 export const migrations: Record<string, Migration> = {
@@ -18,6 +18,6 @@ export const migrations: Record<string, Migration> = {
   '005-billing': billing,
   '006-budgets': budgets,
   '007-attachments': attachments,
+  '008-deletion': deletion,
   '009-large-providers': largeProviders,
-  '010-deletion': deletion,
 }
