@@ -4,8 +4,8 @@ import { formatMoney } from '@dueday/money'
 import type { i18n } from 'i18next'
 
 export interface AlertText {
-  title: string
-  body: string
+  readonly title: string
+  readonly body: string
 }
 
 function readableParams(params: AlertSubject['params'], locale: string) {
@@ -23,6 +23,10 @@ function readableParams(params: AlertSubject['params'], locale: string) {
   return readable
 }
 
+const MAX_REMEMBERED = 1000
+// Every payer of a plan is told the same, and i18next takes longer than storing the alert does.
+const remembered = new WeakMap<i18n, Map<string, AlertText>>()
+
 /**
  * The words of an alert, for the inbox, a notification or a mail. A parameter `xMinor` is offered
  * to the text as `x`, in `currency`; `date`, `xDate` and `month` are formatted.
@@ -32,9 +36,17 @@ export function describeAlert(
   { message, params }: Pick<AlertSubject, 'message' | 'params'>,
   locale: string,
 ): AlertText {
+  const known = remembered.get(texts) ?? new Map<string, AlertText>()
+  const key = JSON.stringify([texts.language, locale, message, params])
+  const said = known.get(key)
+  if (said) return said
+
   const replace = readableParams(params, locale)
   // An app older than the server may not know the wording.
   const say = (part: keyof AlertText) =>
     texts.t([`alerts:${message}.${part}`, `alerts:unknown.${part}`], { replace, defaultValue: '' })
-  return { title: say('title'), body: say('body') }
+  const text = { title: say('title'), body: say('body') }
+  if (known.size >= MAX_REMEMBERED) known.clear()
+  remembered.set(texts, known.set(key, text))
+  return text
 }

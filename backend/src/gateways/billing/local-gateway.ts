@@ -2,6 +2,7 @@ import { MINUTE_MS } from '@dueday/dates'
 import type { FailureReason } from '@dueday/domain'
 import { v7 as newId } from 'uuid'
 import type { Clock } from '../../clock'
+import { inGroups } from '../../in-groups'
 import {
   cancelCards,
   findCards,
@@ -13,7 +14,6 @@ import {
 import type { Database } from '../../repository/database/database'
 import type { GatewayCardRow, GatewayChargeRow } from '../../repository/tables/billing'
 import type { BillingGateway, ChargeAnswer, ChargeRequest } from './billing-gateway'
-import { inGroups } from './in-groups'
 import { CARD_TOKENS } from './test-card'
 
 export const SCRIPTED_CHARGES = [

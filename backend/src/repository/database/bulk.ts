@@ -16,9 +16,11 @@ const quoted = (names: string[]) => names.map((name) => `"${name}"`).join()
 // PostgreSQL is quickest with one statement for all rows, and SQLite with one for each.
 const fromJson = (table: string) => `json_populate_recordset(null::"${table}", $1) as given`
 
-async function runFor<Returned>(db: Db, text: string, columns: string[], rows: readonly object[]) {
-  const valuesOf = (row: object) => columns.map((column) => Reflect.get(row, column))
-  const given = isPostgres(db) ? JSON.stringify(rows) : new EachOf(rows.map(valuesOf))
+function valueLists(columns: string[], rows: readonly object[]) {
+  return rows.map((row) => columns.map((column) => Reflect.get(row, column)))
+}
+
+async function runWith<Returned>(db: Db, text: string, given: unknown) {
   const run = (on: Db) => on.executeQuery<Returned>(CompiledQuery.raw(text, [given]))
   return (await (db.isTransaction ? run(db) : db.transaction().execute(run))).rows
 }
@@ -38,11 +40,19 @@ export async function insertMany<
 ): Promise<Returned[]> {
   if (!rows[0]) return []
   const columns = Object.keys(rows[0])
-  const source = isPostgres(db)
-    ? `select ${quoted(columns)} from ${fromJson(table)}`
-    : `values (${columns.map(() => '?').join()})`
-  const text = `insert into "${table}" (${quoted(columns)}) ${source} ${ending.compile(db).sql}`
-  return runFor(db, text, columns, rows)
+  const end = ending.compile(db).sql
+  const insert = (source: string, given: unknown) =>
+    runWith<Returned>(db, `insert into "${table}" (${quoted(columns)}) ${source} ${end}`, given)
+  if (isPostgres(db)) {
+    return insert(`select ${quoted(columns)} from ${fromJson(table)}`, JSON.stringify(rows))
+  }
+  const lists = valueLists(columns, rows)
+  if (!/\breturning\b/i.test(end)) {
+    return insert(`values (${columns.map(() => '?')})`, new EachOf(lists))
+  }
+  // Each run of a statement with `returning` sets up a temporary table, which costs ten inserts.
+  const values = columns.map((_, index) => `value->>${index}`)
+  return insert(`select ${values} from json_each(?) where true`, JSON.stringify(lists))
 }
 
 /** Sets the other columns of each row, found by its `id`. */
@@ -55,8 +65,11 @@ export async function updateMany<Table extends keyof Tables>(
   const changed = Object.keys(rows[0]).filter((column) => column !== 'id')
   const set = (value: (column: string) => string) =>
     `update "${table}" set ${changed.map((column) => `"${column}" = ${value(column)}`).join()}`
-  const text = isPostgres(db)
-    ? `${set((column) => `given."${column}"`)} from ${fromJson(table)} where "${table}".id = given.id`
-    : `${set(() => '?')} where id = ?`
-  await runFor(db, text, [...changed, 'id'], rows)
+  if (isPostgres(db)) {
+    const source = `from ${fromJson(table)} where "${table}".id = given.id`
+    await runWith(db, `${set((column) => `given."${column}"`)} ${source}`, JSON.stringify(rows))
+  } else {
+    const lists = valueLists([...changed, 'id'], rows)
+    await runWith(db, `${set(() => '?')} where id = ?`, new EachOf(lists))
+  }
 }

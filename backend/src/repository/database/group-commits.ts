@@ -10,10 +10,21 @@ interface Member {
 
 // Requests wait while a group runs, so a long one is closed and the rest form the next.
 const GROUP_MS = 15
+const QUIET_TURN_MS = 0.2
+const MAX_TURNS = 10
 
 const SAVEPOINT = CompiledQuery.raw('savepoint member')
 const UNDO = CompiledQuery.raw('rollback to member')
 const RELEASE = CompiledQuery.raw('release member')
+
+/** Node accepts one connection a turn and reads it in the next, so a long group leaves a queue. */
+async function letRequestsIn(): Promise<void> {
+  for (let turns = 0, quiet = 0; turns < MAX_TURNS && quiet < 2; turns += 1) {
+    const start = performance.now()
+    await nextTurn()
+    quiet = performance.now() - start < QUIET_TURN_MS ? quiet + 1 : 0
+  }
+}
 
 async function runInSavepoint(db: Db, member: Member) {
   await db.executeQuery(SAVEPOINT)
@@ -56,7 +67,12 @@ export function groupCommits(connection: Db): Database['transaction'] {
 
   async function commitWaiting() {
     isCommitting = true
-    while (waiting.length > 0) await nextTurn().then(commitGroup)
+    await nextTurn()
+    while (waiting.length > 0) {
+      const start = performance.now()
+      await commitGroup()
+      await (performance.now() - start < GROUP_MS ? nextTurn() : letRequestsIn())
+    }
     isCommitting = false
   }
 

@@ -1,6 +1,6 @@
 import { HOUR_MS, MINUTE_MS } from '@dueday/dates'
 import pMap from 'p-map'
-import { inGroups } from '../../gateways/billing/in-groups'
+import { inGroups } from '../../in-groups'
 import { claimDeliveries, deleteDeliveries, postponeDeliveries } from '../../repository/outbox'
 import type { OutboxRow } from '../../repository/tables/alerts'
 import type { Context } from '../context'

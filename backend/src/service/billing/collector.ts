@@ -1,5 +1,5 @@
 import pLimit from 'p-limit'
-import { inGroups } from '../../gateways/billing/in-groups'
+import { inGroups } from '../../in-groups'
 import type { Context } from '../context'
 import { logFailure } from '../health'
 import { Refusal } from '../refusal'

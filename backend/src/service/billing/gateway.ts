@@ -2,6 +2,7 @@ import type { BillingGateway } from '../../gateways/billing'
 import type { Context } from '../context'
 import { noteOutage, noteWorking } from '../outages'
 import { Refusal } from '../refusal'
+import { withinTime } from '../within-time'
 
 /** Short enough that a request which makes two calls answers before the app gives up at 15 s. */
 const TIME_OUT_MS = 5000
@@ -15,22 +16,15 @@ function unavailable(cause: unknown): Refusal {
 export function gatewayOf(context: Context): BillingGateway {
   const { billing: gateway } = context
 
-  // p-timeout builds its error ahead of every call, which a wave of charges would feel.
   function limited<Args extends unknown[], Result>(call: (...args: Args) => Promise<Result>) {
     return async (...args: Args) => {
-      let timer: NodeJS.Timeout | undefined
       try {
-        const answer = await new Promise<Result>((resolve, reject) => {
-          timer = setTimeout(() => reject(new Error('Timed out')), TIME_OUT_MS)
-          call(...args).then(resolve, reject)
-        })
+        const answer = await withinTime(TIME_OUT_MS, call(...args))
         noteWorking(context, 'gateway')
         return answer
       } catch (cause) {
         noteOutage(context, 'gateway', cause)
         throw unavailable(cause)
-      } finally {
-        clearTimeout(timer)
       }
     }
   }

@@ -1,5 +1,5 @@
 import { setImmediate as nextTurn } from 'node:timers/promises'
-import { outageBehind } from '../../repository/database/failures'
+import { outageBehind } from './repository/database/failures'
 
 const MAX_GROUP = 250
 const MAX_WRITERS = 3
