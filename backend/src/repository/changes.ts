@@ -1,4 +1,3 @@
-import type { RecordKind } from '@dueday/api'
 import { sql } from 'kysely'
 import { insertMany } from './database/bulk'
 import type { Db } from './database/database'
@@ -50,15 +49,4 @@ export async function findCounter(db: Db, userId: string): Promise<number> {
     .where('userId', '=', userId)
     .executeTakeFirst()
   return row?.counter ?? 0
-}
-
-export async function hasChange(db: Db, userId: string, kind: RecordKind, recordId: string) {
-  const change = await db
-    .selectFrom('changes')
-    .select('counter')
-    .where('userId', '=', userId)
-    .where('kind', '=', kind)
-    .where('recordId', '=', recordId)
-    .executeTakeFirst()
-  return change !== undefined
 }

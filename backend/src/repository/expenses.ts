@@ -1,8 +1,8 @@
-import type { ExpenseSummary } from '@dueday/api'
 import type { Expense, ExpenseDetails, ExpenseFields } from '@dueday/domain'
-import { updateMany } from './database/bulk'
+import { insertMany, updateMany } from './database/bulk'
 import type { Db } from './database/database'
 import { isOneOf, rowClaim, rowLock } from './database/dialect'
+import { prepared } from './database/prepared'
 import type { ExpenseOutlook } from './tables/expenses'
 
 export interface StoredExpense {
@@ -50,9 +50,13 @@ export async function lockExpensesOf(db: Db, ownerId: string): Promise<StoredExp
   return (await query.execute()).map(toStored)
 }
 
+const selectLocked = prepared((db, id: string) =>
+  selectStored(db).where('id', '=', id).modifyEnd(rowLock(db, 'expenses')),
+)
+
 export async function lockExpense(db: Db, id: string): Promise<StoredExpense | undefined> {
-  const query = selectStored(db).where('id', '=', id).modifyEnd(rowLock(db, 'expenses'))
-  return (await query.execute()).map(toStored)[0]
+  const row = await selectLocked(db, id)
+  return row && toStored(row)
 }
 
 /** Takes expenses whose `wakeAt` has come, with their owners' reminder settings. */
@@ -71,32 +75,23 @@ export async function claimWoken(db: Db, now: number, limit: number) {
   }))
 }
 
-export async function listSummaries(db: Db, ownerId: string, afterId: string, limit: number) {
-  const rows = await db
-    .selectFrom('expenses')
-    .select(['id', 'ownerId', 'name', 'amountMinor', 'currency', 'cycle', 'customDays'])
-    .select(['startDate', 'nextDueDate', 'trialEndDate', 'category', 'reminderLeadDays'])
-    .select(['status', 'autoPay', 'note', 'attachmentIds'])
-    .where('ownerId', '=', ownerId)
-    .where('id', '>', afterId)
-    .orderBy('id')
-    .limit(limit)
-    .execute()
-  return rows.map((row): ExpenseSummary => ({
-    ...row,
-    autoPay: row.autoPay === 1,
-    attachmentIds: row.attachmentIds === '[]' ? [] : JSON.parse(row.attachmentIds),
-  }))
-}
-
-export async function countExpenses(db: Db, ownerId: string): Promise<number> {
-  const { count } = await db
-    .selectFrom('expenses')
-    .select((rows) => rows.fn.countAll<number>().as('count'))
-    .where('ownerId', '=', ownerId)
-    .executeTakeFirstOrThrow()
-  return count
-}
+/** For an id that no expense has: whether one of the owner's had it, and how many they hold. */
+export const findVacancy = prepared((db, ownerId: string, id: string) =>
+  db.selectNoFrom([
+    db
+      .selectFrom('changes')
+      .select('counter')
+      .where('userId', '=', ownerId)
+      .where('kind', '=', 'expense')
+      .where('recordId', '=', id)
+      .as('tombstone'),
+    db
+      .selectFrom('expenses')
+      .select((rows) => rows.fn.countAll<number>().as('count'))
+      .where('ownerId', '=', ownerId)
+      .as('held'),
+  ]),
+)
 
 export function toExpenseRow({ ownerId, expense, outlook }: StoredExpense, fields: ExpenseFields) {
   const { id, addedOn, stamps, terms, marks, corrections } = expense
@@ -105,7 +100,7 @@ export function toExpenseRow({ ownerId, expense, outlook }: StoredExpense, field
 }
 
 export async function insertExpense(db: Db, stored: StoredExpense, fields: ExpenseFields) {
-  await db.insertInto('expenses').values(toExpenseRow(stored, fields)).execute()
+  await insertMany(db, 'expenses', [toExpenseRow(stored, fields)])
 }
 
 export async function updateExpense(db: Db, stored: StoredExpense, fields: ExpenseFields) {

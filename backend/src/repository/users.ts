@@ -1,6 +1,23 @@
 import type { Db } from './database/database'
 import { isOneOf, rowLock } from './database/dialect'
+import { prepared } from './database/prepared'
 import type { UserRow } from './tables/accounts'
+
+/** By name, since a prepared `select *` fails once a migration has added a column. */
+export const USER_COLUMNS = [
+  'id',
+  'email',
+  'emailVerifiedAt',
+  'passwordHash',
+  'displayName',
+  'mode',
+  'defaultCurrency',
+  'reminderHour',
+  'timeZone',
+  'pushToken',
+  'deletionRequestedAt',
+  'createdAt',
+] as const
 
 /** Returns false if the address has an account already. */
 export async function insertUser(db: Db, user: UserRow): Promise<boolean> {
@@ -37,14 +54,9 @@ export function findRecipients(db: Db, ids: readonly string[]): Promise<Recipien
     .execute()
 }
 
-export function lockUser(db: Db, id: string): Promise<UserRow | undefined> {
-  return db
-    .selectFrom('users')
-    .selectAll()
-    .where('id', '=', id)
-    .modifyEnd(rowLock(db, 'users'))
-    .executeTakeFirst()
-}
+export const lockUser = prepared((db, id: string) =>
+  db.selectFrom('users').select(USER_COLUMNS).where('id', '=', id).modifyEnd(rowLock(db, 'users')),
+)
 
 export function updateUser(db: Db, id: string, changes: Partial<UserRow>): Promise<UserRow> {
   return db

@@ -2,10 +2,23 @@ import { Kysely, PostgresDialect } from 'kysely'
 import pg from 'pg'
 import type { Tables } from '../tables'
 import type { Database, Db } from './database'
+import { PLAN_ONCE } from './prepared'
 import { watchSilence } from './watch-silence'
 
 const DEADLOCK = '40P01'
 const MAX_TRIES = 4
+
+/** Has the client name the marked statements, which is what makes PostgreSQL keep their plans. */
+function keepPlans(client: pg.PoolClient): void {
+  const send: (config: pg.QueryConfig) => unknown = client.query.bind(client)
+  const names = new Map<string, string>()
+  function query(text: string, values: unknown[]) {
+    if (!text.startsWith(PLAN_ONCE)) return send({ text, values })
+    if (!names.has(text)) names.set(text, `planned_${names.size}`)
+    return send({ text, values, name: names.get(text) })
+  }
+  Object.assign(client, { query })
+}
 
 export function openPostgres(url: string): Database {
   // Instants, amounts and their sums all fit a JavaScript number.
@@ -23,6 +36,7 @@ export function openPostgres(url: string): Database {
   })
   // An idle connection that breaks is replaced. One in use fails its query, where that is handled.
   pool.on('error', () => {}).on('connect', (client) => client.on('error', () => {}))
+  pool.on('connect', keepPlans)
   watchSilence(pool, url)
   const db = new Kysely<Tables>({ dialect: new PostgresDialect({ pool }) })
 

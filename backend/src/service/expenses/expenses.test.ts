@@ -22,6 +22,18 @@ it('saves a bill with its defaults and its coming dates', async () => {
   expect(await user.list('/expenses')).toEqual([{ ...bill, upcoming: undefined }])
 })
 
+it('lists each bill as it shows it, whatever its text and however large its amount', async () => {
+  const bills = []
+  for (const fields of [
+    { name: '["a\\b"] 家賃 🏠', note: '{"x": 1}\n\t</script>', autoPay: true },
+    { name: '42', note: 'null', amountMinor: 999_999_999_999, trialEndDate: '2027-02-10' },
+    { cycle: 'custom', customDays: 3660, status: 'paused' },
+  ]) {
+    bills.push({ ...(await user.post('/expenses', monthlyBill(fields))), upcoming: undefined })
+  }
+  expect(await user.get('/expenses?limit=3')).toEqual({ items: bills, nextCursor: null })
+})
+
 it('takes today from the user’s zone', async () => {
   const fields = monthlyBill({ startDate: '2027-01-05' })
   expect((await user.post('/expenses', fields)).nextDueDate).toBe('2027-02-05')

@@ -1,11 +1,11 @@
-import type { ExpenseDetail, ExpenseSummary, Page, PageQuery } from '@dueday/api'
+import type { ExpenseDetail, PageQuery } from '@dueday/api'
 import { localDate } from '@dueday/dates'
 import { currentFields, openDueDates, type ExpenseEdit } from '@dueday/domain'
-import { findExpenses, listSummaries, type StoredExpense } from '../../repository/expenses'
+import { summaryPageJson } from '../../repository/expense-pages'
+import { findExpenses, type StoredExpense } from '../../repository/expenses'
 import type { UserRow } from '../../repository/tables/accounts'
 import { transactAs } from '../accounts/users'
 import type { Context } from '../context'
-import { pageOf } from '../paging'
 import { notFound } from '../refusal'
 import { writeExpense } from './write'
 
@@ -35,12 +35,9 @@ export async function showExpense(context: Context, owner: UserRow, id: string) 
   return toDetail(await ownExpense(context, owner.id, id), owner, context.clock.now())
 }
 
-export async function listExpenses(
-  { db }: Context,
-  ownerId: string,
-  { limit, cursor = '' }: PageQuery,
-): Promise<Page<ExpenseSummary>> {
-  return pageOf(await listSummaries(db, ownerId, cursor, limit + 1), limit, ({ id }) => id)
+/** The page as the bytes of its JSON. */
+export function listExpenses({ db }: Context, ownerId: string, { limit, cursor = '' }: PageQuery) {
+  return summaryPageJson(db, ownerId, cursor, limit)
 }
 
 export function saveExpense(

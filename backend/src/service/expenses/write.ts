@@ -7,10 +7,9 @@ import {
   withPairedFields,
   type ExpenseEdit,
 } from '@dueday/domain'
-import { hasChange } from '../../repository/changes'
 import {
-  countExpenses,
   deleteExpense,
+  findVacancy,
   insertExpense,
   lockExpense,
   updateExpense,
@@ -47,9 +46,10 @@ export async function writeExpense(
   if (before && before.ownerId !== owner.id) throw notFound('expense')
   if (before && edit.kind === 'create') return before
   if (!before) {
-    if (await hasChange(db, owner.id, 'expense', id)) return null
+    const vacancy = await findVacancy(db, owner.id, id)
+    if (vacancy?.tombstone) return null
     if (edit.kind !== 'create') throw notFound('expense')
-    if ((await countExpenses(db, owner.id)) >= MAX_EXPENSES) {
+    if (Number(vacancy?.held) >= MAX_EXPENSES) {
       throw conflict('too_many_expenses', `An account holds at most ${MAX_EXPENSES} expenses`)
     }
   }

@@ -10,6 +10,7 @@ import {
   paymentPutSchema,
   paymentRecordSchema,
 } from '@dueday/api'
+import type { FastifyReply } from 'fastify'
 import { v7 as newId } from 'uuid'
 import {
   listExpenses,
@@ -27,7 +28,10 @@ export const expenseRoutes: Routes = (api, context) => {
   api.get(
     '/expenses',
     { schema: { querystring, response: { 200: pageSchema(expenseSummarySchema) } } },
-    ({ user, query }) => listExpenses(context, user.id, query),
+    async ({ user, query }, reply) => {
+      const json = await listExpenses(context, user.id, query)
+      return (reply as FastifyReply).type('application/json; charset=utf-8').send(json)
+    },
   )
 
   api.post(
