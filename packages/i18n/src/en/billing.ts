@@ -108,6 +108,7 @@ export const billing = {
   history: {
     title: { provider: 'Charge attempts', payer: 'Payments' },
     none: 'Nothing has been charged yet.',
+    earlier: 'Show earlier',
     result: { success: 'Paid', failed: 'Failed', pending: 'Awaiting an answer' },
     cause: {
       scheduled: 'Scheduled charge',
