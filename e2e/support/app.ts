@@ -21,7 +21,7 @@ export async function openApp(page: Page, account: Credentials, route = '/') {
 /** Fails on anything that axe rates serious or critical, by `rules` or else by all of its rules. */
 export async function expectAccessible(page: Page, rules?: string[]) {
   // The legacy mode opens no second page for each check.
-  const axe = new AxeBuilder({ page }).setLegacyMode()
+  const axe = new AxeBuilder({ page }).options({ resultTypes: ['violations'] }).setLegacyMode()
   const { violations } = await (rules ? axe.withRules(rules) : axe).analyze()
   const findings = violations
     .filter(({ impact }) => impact === 'serious' || impact === 'critical')

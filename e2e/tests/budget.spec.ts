@@ -50,7 +50,9 @@ test('a limit stands beside what is due, and the budget can be removed', async (
   await owner.call('PUT', '/budgets/2026-12', { totalLimitMinor: 150_000 })
   await openApp(page, owner)
   await page.getByTestId('budget-bar').click()
-  await expect(page.getByTestId('limit-total-hint')).toContainText('$1,500.00')
+  await expect(page.getByTestId('limit-total-hint')).toHaveText(
+    '$1,500.00 · $1,200.00 due this month',
+  )
 
   await page.getByTestId('remove-budget').click()
   await page.getByTestId('confirm').click()

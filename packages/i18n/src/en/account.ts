@@ -1,4 +1,5 @@
 export const account = {
+  product: 'Dueday',
   email: 'Email',
   password: 'Password',
   showPassword: 'Show password',

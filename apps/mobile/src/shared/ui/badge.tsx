@@ -1,6 +1,6 @@
-import { View } from 'react-native'
 import { cn } from '@/shared/lib/cn'
 import { Icon, type IconName } from './icon'
+import { Box } from './primitives'
 import { Text } from './text'
 import { TONES, type Tone } from './tones'
 
@@ -9,7 +9,7 @@ type Props = { label: string; tone?: Tone; icon?: IconName; className?: string; 
 export function Badge({ label, tone = 'neutral', icon, className, testID }: Props) {
   const { ground, text, color } = TONES[tone]
   return (
-    <View
+    <Box
       testID={testID}
       className={cn(
         'flex-row items-center gap-1 self-start rounded-full px-2.5 py-1',
@@ -21,6 +21,6 @@ export function Badge({ label, tone = 'neutral', icon, className, testID }: Prop
       <Text variant="caption" className={cn('shrink font-semibold', text)}>
         {label}
       </Text>
-    </View>
+    </Box>
   )
 }

@@ -1,7 +1,7 @@
-import { View } from 'react-native'
 import { cn } from '@/shared/lib/cn'
 import { Icon, type IconName } from './icon'
 import { Pressable } from './pressable'
+import { Box } from './primitives'
 import { Text } from './text'
 
 type Props = {
@@ -16,7 +16,7 @@ export function Chip({ label, selected = false, icon, ...props }: Props) {
   const shownIcon = icon ?? (selected ? 'checkmark' : undefined)
   return (
     <Pressable role="checkbox" aria-checked={selected} className="justify-center" {...props}>
-      <View
+      <Box
         className={cn(
           'min-h-9 min-w-11 flex-row items-center gap-1.5 rounded-full border px-3.5',
           selected ? 'border-primary bg-tint' : 'border-border bg-card',
@@ -26,7 +26,7 @@ export function Chip({ label, selected = false, icon, ...props }: Props) {
         <Text variant="label" className={cn(selected && 'font-semibold text-on-tint')}>
           {label}
         </Text>
-      </View>
+      </Box>
     </Pressable>
   )
 }

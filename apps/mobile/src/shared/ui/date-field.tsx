@@ -1,11 +1,11 @@
 import type { CalendarDate } from '@dueday/dates'
 import { useTranslation } from 'react-i18next'
-import { View } from 'react-native'
 import { cn } from '@/shared/lib/cn'
 import { useIsCramped } from '@/shared/lib/use-is-cramped'
 import { DateInput } from './date-input'
 import { Field, type FieldProps } from './field'
 import { IconButton } from './icon-button'
+import { Box } from './primitives'
 
 export type DateFieldProps = FieldProps & {
   /** `YYYY-MM-DD`, or empty for no date. */
@@ -22,7 +22,7 @@ export function DateField(props: DateFieldProps) {
   const isCramped = useIsCramped()
   return (
     <Field {...props} className={cn(props.className, isCramped && 'min-w-full')}>
-      <View className="flex-row items-center gap-1">
+      <Box className="flex-row items-center gap-1">
         <DateInput {...props} />
         {clearable && value !== '' && (
           <IconButton
@@ -33,7 +33,7 @@ export function DateField(props: DateFieldProps) {
             onPress={() => onChange('')}
           />
         )}
-      </View>
+      </Box>
     </Field>
   )
 }

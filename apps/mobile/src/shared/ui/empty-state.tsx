@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react'
-import { View } from 'react-native'
 import { IconCircle, type IconName } from './icon'
+import { Box } from './primitives'
 import { Text } from './text'
 
 type Props = {
@@ -14,15 +14,15 @@ type Props = {
 
 export function EmptyState({ icon, title, message, children, testID }: Props) {
   return (
-    <View testID={testID} className="grow items-center justify-center gap-5 px-4 py-8">
+    <Box testID={testID} className="grow items-center justify-center gap-5 px-4 py-8">
       <IconCircle name={icon} size={72} />
-      <View className="max-w-full gap-1.5">
+      <Box className="max-w-full gap-1.5">
         <Text variant="heading" role="heading" aria-level={2} className="text-center">
           {title}
         </Text>
         {message ? <Text className="text-center text-muted">{message}</Text> : null}
-      </View>
+      </Box>
       {children}
-    </View>
+    </Box>
   )
 }

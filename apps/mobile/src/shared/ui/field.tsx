@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react'
-import { View } from 'react-native'
 import { cn } from '@/shared/lib/cn'
+import { Box } from './primitives'
 import { Text } from './text'
 
 export type FieldProps = {
@@ -15,7 +15,7 @@ export type FieldProps = {
 export function Field(props: FieldProps & { children: ReactNode }) {
   const { label, error, hint, className, testID, children } = props
   return (
-    <View className={cn('gap-1.5', className)}>
+    <Box className={cn('gap-1.5', className)}>
       <Text variant="label">{label}</Text>
       {children}
       {error ? (
@@ -27,7 +27,7 @@ export function Field(props: FieldProps & { children: ReactNode }) {
           {hint}
         </Text>
       ) : null}
-    </View>
+    </Box>
   )
 }
 

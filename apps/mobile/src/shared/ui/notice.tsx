@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react'
-import { View } from 'react-native'
 import { cn } from '@/shared/lib/cn'
 import { useIsCramped } from '@/shared/lib/use-is-cramped'
 import { Icon, type IconName } from './icon'
+import { Box } from './primitives'
 import { Text } from './text'
 import { TONES, type Tone } from './tones'
 
@@ -22,25 +22,25 @@ export function Notice({ message, title, tone = 'primary', icon, children, testI
   const isTrouble = tone === 'danger' || tone === 'warning'
   const isCramped = useIsCramped()
   return (
-    <View
+    <Box
       testID={testID}
       role={tone === 'danger' ? 'alert' : undefined}
       className={cn('gap-3 rounded-2xl p-4', ground)}
     >
-      <View className="flex-row gap-3">
+      <Box className="flex-row gap-3">
         {!isCramped && (
           <Icon name={icon ?? (isTrouble ? 'alert-circle' : 'information-circle')} color={color} />
         )}
-        <View className="flex-1 gap-0.5">
+        <Box className="flex-1 gap-0.5">
           {title ? (
             <Text variant="strong" className={text}>
               {title}
             </Text>
           ) : null}
           <Text className="text-sm">{message}</Text>
-        </View>
-      </View>
+        </Box>
+      </Box>
       {children}
-    </View>
+    </Box>
   )
 }

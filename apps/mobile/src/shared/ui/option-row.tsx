@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react'
-import { View } from 'react-native'
 import { cn } from '@/shared/lib/cn'
 import { Icon } from './icon'
 import { Pressable } from './pressable'
+import { Box } from './primitives'
 import { Text } from './text'
 
 export type Option<Value> = { value: Value; label: string; hint?: string; leading?: ReactNode }
@@ -29,7 +29,7 @@ export function OptionRow({ option, chosen, columns, onPress }: Props) {
       )}
     >
       {option.leading}
-      <View className="flex-1">
+      <Box className="flex-1">
         <Text className={cn(inGrid && 'text-center', chosen && 'font-semibold text-on-tint')}>
           {option.label}
         </Text>
@@ -38,7 +38,7 @@ export function OptionRow({ option, chosen, columns, onPress }: Props) {
             {option.hint}
           </Text>
         ) : null}
-      </View>
+      </Box>
       {chosen && !inGrid && <Icon name="checkmark" color="on-tint" />}
     </Pressable>
   )

@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react'
-import { View } from 'react-native'
 import { useIsCramped } from '@/shared/lib/use-is-cramped'
 import { Icon } from './icon'
 import { Pressable } from './pressable'
+import { Box } from './primitives'
 import { Text } from './text'
 
 type Props = {
@@ -22,32 +22,41 @@ type Props = {
 }
 
 const BODY = 'min-h-15 flex-1 flex-row items-center gap-3 py-2.5'
-/** A longer amount would squeeze the title, and goes under it. */
+/** A longer amount would squeeze the title, so it goes under it, and grows less with large text. */
 const LONGEST_BESIDE = 12
 
 export function Row({ title, subtitle, leading, value, action, chevron, ...props }: Props) {
-  const Body = props.onPress ? Pressable : View
+  const Body = props.onPress ? Pressable : Box
   const isCramped = useIsCramped()
   const isText = typeof value === 'string'
-  const isStacked = isCramped || (isText && value.length > LONGEST_BESIDE)
-  const shown = value && (isText ? <Text variant="strong">{value}</Text> : value)
+  const isLong = isText && value.length > LONGEST_BESIDE
+  const isStacked = isCramped || isLong
+  const shown =
+    value &&
+    (isText ? (
+      <Text variant="strong" maxFontSizeMultiplier={isLong ? 1.4 : 2}>
+        {value}
+      </Text>
+    ) : (
+      value
+    ))
   return (
-    <View className="flex-row items-center gap-2">
+    <Box className="flex-row items-center gap-2">
       <Body className={BODY} {...props}>
         {!isCramped && leading}
-        <View className="flex-1">
+        <Box className="flex-1">
           <Text numberOfLines={isCramped ? 3 : 2} className="font-medium">
             {title}
           </Text>
           {typeof subtitle === 'string' ? <Text variant="muted">{subtitle}</Text> : subtitle}
           {shown && isStacked ? (
-            <View className="flex-row flex-wrap items-baseline gap-x-2">{shown}</View>
+            <Box className="flex-row flex-wrap items-baseline gap-x-2">{shown}</Box>
           ) : null}
-        </View>
-        {shown && !isStacked ? <View className="max-w-[50%] items-end">{shown}</View> : null}
+        </Box>
+        {shown && !isStacked ? <Box className="max-w-[50%] items-end">{shown}</Box> : null}
         {chevron && <Icon name="chevron-forward" size={18} color="muted" />}
       </Body>
       {action}
-    </View>
+    </Box>
   )
 }

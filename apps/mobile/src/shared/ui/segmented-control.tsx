@@ -1,6 +1,6 @@
-import { View } from 'react-native'
 import { cn } from '@/shared/lib/cn'
 import { Pressable } from './pressable'
+import { Box } from './primitives'
 import { Text } from './text'
 
 type Props<Value> = {
@@ -16,7 +16,7 @@ type Props<Value> = {
 export function SegmentedControl<Value extends string | number>(props: Props<Value>) {
   const { label, options, value, onChange, disabled, testID } = props
   return (
-    <View
+    <Box
       role="radiogroup"
       aria-label={label}
       testID={testID}
@@ -46,6 +46,6 @@ export function SegmentedControl<Value extends string | number>(props: Props<Val
           </Pressable>
         )
       })}
-    </View>
+    </Box>
   )
 }

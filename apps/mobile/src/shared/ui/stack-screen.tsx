@@ -1,11 +1,11 @@
 import type { Href } from 'expo-router'
 import type { ReactNode } from 'react'
 import { useTranslation } from 'react-i18next'
-import { View } from 'react-native'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
 import { goBack } from '@/shared/lib/go-back'
 import { FormScroll } from './form-scroll'
 import { IconButton } from './icon-button'
+import { Box } from './primitives'
 import type { ScreenProps } from './tab-screen'
 import { Text } from './text'
 import { usePullToRefresh } from './use-pull-to-refresh'
@@ -23,16 +23,16 @@ export function StackScreen(props: Props) {
   const { top, bottom } = useSafeAreaInsets()
   const refreshControl = usePullToRefresh(onRefresh)
   const footerBar = footer ? (
-    <View className="gap-2 border-t border-subtle bg-page px-4 py-3">{footer}</View>
+    <Box className="gap-2 border-t border-subtle bg-page px-4 py-3">{footer}</Box>
   ) : null
 
   return (
-    <View
+    <Box
       testID={testID}
       className="flex-1 bg-page"
       style={{ paddingTop: top, paddingBottom: bottom }}
     >
-      <View className="min-h-15 flex-row items-center gap-1 px-2">
+      <Box className="min-h-15 flex-row items-center gap-1 px-2">
         <IconButton
           testID="back"
           icon="chevron-back"
@@ -49,17 +49,17 @@ export function StackScreen(props: Props) {
           {title}
         </Text>
         {actions}
-      </View>
+      </Box>
       {scroll ? (
         <FormScroll footer={footerBar} refreshControl={refreshControl}>
-          <View className="grow gap-6 px-4 pb-6 pt-2">{children}</View>
+          <Box className="grow gap-6 px-4 pb-6 pt-2">{children}</Box>
         </FormScroll>
       ) : (
         <>
-          <View className="min-h-0 flex-1">{children}</View>
+          <Box className="min-h-0 flex-1">{children}</Box>
           {footerBar}
         </>
       )}
-    </View>
+    </Box>
   )
 }

@@ -1,6 +1,6 @@
-import { View } from 'react-native'
 import { cn } from '@/shared/lib/cn'
 import { Pressable } from './pressable'
+import { Box } from './primitives'
 import { Text } from './text'
 
 type Props = {
@@ -23,20 +23,20 @@ export function SwitchRow({ label, hint, value, onChange, disabled, testID }: Pr
       onPress={() => onChange(!value)}
       className="flex-row items-center gap-3 py-2"
     >
-      <View className="flex-1">
+      <Box className="flex-1">
         <Text className="font-medium">{label}</Text>
         {hint ? <Text variant="muted">{hint}</Text> : null}
-      </View>
-      <View
+      </Box>
+      <Box
         className={cn(
           'h-8 w-13 justify-center rounded-full border-2 px-0.5',
           value ? 'items-end border-primary bg-primary' : 'border-muted bg-subtle',
         )}
       >
-        <View
+        <Box
           className={cn('rounded-full', value ? 'h-6 w-6 bg-on-primary' : 'ml-1 h-4 w-4 bg-muted')}
         />
-      </View>
+      </Box>
     </Pressable>
   )
 }

@@ -58,7 +58,13 @@ export function MemberFields(props: Props) {
   }
 
   return (
-    <View className={cn(isNew && 'pt-3', index > 0 && 'border-t border-subtle')}>
+    <View
+      className={cn(
+        isNew && 'pt-3',
+        isNew && share === null && 'pb-2.5',
+        index > 0 && 'border-t border-subtle',
+      )}
+    >
       {isNew && (
         <TextField
           ref={field.ref}
