@@ -1,5 +1,6 @@
 import { setImmediate as nextTurn } from 'node:timers/promises'
 import { CompiledQuery } from 'kysely'
+import type { Checkpoints } from './checkpoints'
 import type { Database, Db } from './database'
 
 interface Member {
@@ -41,7 +42,7 @@ async function runInSavepoint(db: Db, member: Member) {
  * Runs the transactions that arrive in one turn of the event loop under a single commit. They share
  * one flush to disk, and waiting for that turn keeps a job's batches from starving requests.
  */
-export function groupCommits(connection: Db): Database['transaction'] {
+export function groupCommits(connection: Db, checkpoints: Checkpoints): Database['transaction'] {
   const waiting: Member[] = []
   let isCommitting = false
 
@@ -69,6 +70,7 @@ export function groupCommits(connection: Db): Database['transaction'] {
     isCommitting = true
     await nextTurn()
     while (waiting.length > 0) {
+      await checkpoints.beforeWriting()
       const start = performance.now()
       await commitGroup()
       await (performance.now() - start < GROUP_MS ? nextTurn() : letRequestsIn())

@@ -8,6 +8,7 @@ import {
   type DatabaseConnection,
 } from 'kysely'
 import type { Tables } from '../tables'
+import { checkpointInBackground, type Checkpoints } from './checkpoints'
 import type { Database } from './database'
 import { groupCommits } from './group-commits'
 import { cachedStatements } from './sqlite-statements'
@@ -24,12 +25,15 @@ export function connectSqlite(file: string): BetterSqlite3.Database {
   connection.pragma('temp_store = MEMORY')
   connection.pragma('cache_size = -32000')
   // A job changes the same index pages in batch after batch, and a checkpoint writes each once.
-  connection.pragma('wal_autocheckpoint = 8000')
+  connection.pragma('wal_autocheckpoint = 16000')
   return connection
 }
 
 class Driver extends SqliteDriver {
-  constructor(private readonly sqlite: BetterSqlite3.Database) {
+  constructor(
+    private readonly sqlite: BetterSqlite3.Database,
+    private readonly checkpoints: Checkpoints,
+  ) {
     super({ database: { close: () => sqlite.close(), prepare: cachedStatements(sqlite) } })
   }
 
@@ -41,6 +45,11 @@ class Driver extends SqliteDriver {
   // After a full disk SQLite has rolled back already, and an error here would hide the cause.
   override async rollbackTransaction(connection: DatabaseConnection) {
     if (this.sqlite.inTransaction) await super.rollbackTransaction(connection)
+  }
+
+  override async destroy() {
+    await this.checkpoints.finish()
+    await super.destroy()
   }
 }
 
@@ -54,10 +63,11 @@ class TransactionalAdapter extends SqliteAdapter {
 /** `file` may be `:memory:`. */
 export function openSqlite(file: string): Database {
   const database = connectSqlite(file)
+  const checkpoints = checkpointInBackground(database)
   const dialect = Object.assign(new SqliteDialect({ database }), {
-    createDriver: () => new Driver(database),
+    createDriver: () => new Driver(database, checkpoints),
     createAdapter: () => new TransactionalAdapter(),
   })
   const db = new Kysely<Tables>({ dialect })
-  return { db, transaction: groupCommits(db) }
+  return { db, transaction: groupCommits(db, checkpoints) }
 }
