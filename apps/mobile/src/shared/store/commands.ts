@@ -3,6 +3,9 @@ import { t } from 'i18next'
 import { ApiError } from '@/shared/api'
 import { currentReplica, currentScheduler } from './lifecycle'
 
+/** Making the request at once would hold up the frame that shows the edit. */
+const SYNC_DELAY_MS = 150
+
 /** A refusal by the device itself, which screens show as they do the server's. */
 export class LocalError extends ApiError {
   constructor(code: string, message: string) {
@@ -24,6 +27,5 @@ export async function queueEdit(edit: NewEdit, subject?: string): Promise<void> 
   } catch (error) {
     throw error instanceof StoreFullError ? new LocalError('full', t('sync:cannotSave')) : error
   }
-  // Making the request would hold up the frame that shows the edit.
-  setTimeout(syncNow)
+  setTimeout(syncNow, SYNC_DELAY_MS)
 }

@@ -2,40 +2,43 @@ import type { CalendarDate } from '@dueday/dates'
 import type { Entry, Expense, PersonalData } from '@dueday/domain'
 
 type Derive<Item> = (data: PersonalData, today: CalendarDate) => Item[]
+type Owned = Pick<Entry, 'source' | 'refId'>
 
-type Memory<Item> = {
-  data: PersonalData
-  today: CalendarDate
-  known: WeakMap<Expense, Item[]>
-  items: Item[]
+function deriveChanged<Item extends Owned>(
+  derive: (data: PersonalData) => Item[],
+  data: PersonalData,
+  known: WeakMap<Expense, Item[]>,
+): Item[] {
+  const expenses = data.expenses.filter((expense) => !known.has(expense))
+  const byId = new Map<string, Item[]>()
+  expenses.forEach(({ id }) => byId.set(id, []))
+  const others: Item[] = []
+  derive({ ...data, expenses }).forEach((item) => {
+    const group = item.source === 'expense' ? byId.get(item.refId) : others
+    group?.push(item)
+  })
+  expenses.forEach((expense) => known.set(expense, byId.get(expense.id) ?? []))
+  const none: Item[] = []
+  return none.concat(...data.expenses.map((expense) => known.get(expense) ?? none), others)
 }
 
 /**
- * Makes `derive` work on only the expenses that changed. The store replaces a record when it
- * changes, so the others keep their items, and their rows need not be drawn again.
+ * Makes `derive` work on only the expenses that changed, and give one list for one state of the
+ * data. The store replaces a record when it changes, so the others keep their items, and their
+ * rows need not be drawn again.
  */
-export function remembered<Item extends Pick<Entry, 'source' | 'refId'>>(
-  derive: Derive<Item>,
-): Derive<Item> {
-  let last: Memory<Item> | undefined
+export function remembered<Item extends Owned>(derive: Derive<Item>): Derive<Item> {
+  let day: CalendarDate | undefined
+  // A hidden tab may still ask about older data than the one in sight.
+  let lists = new WeakMap<PersonalData, Item[]>()
+  let bySplits = new WeakMap<PersonalData['splits'], WeakMap<Expense, Item[]>>()
 
   return (data, today) => {
-    if (last?.data === data && last.today === today) return last.items
-    const stillHolds = last?.today === today && last.data.splits === data.splits
-    const known = (stillHolds && last?.known) || new WeakMap<Expense, Item[]>()
-
-    const expenses = data.expenses.filter((expense) => !known.has(expense))
-    const byId = new Map<string, Item[]>()
-    expenses.forEach(({ id }) => byId.set(id, []))
-    const others: Item[] = []
-    derive({ ...data, expenses }, today).forEach((item) => {
-      const owned = item.source === 'expense' ? byId.get(item.refId) : others
-      owned?.push(item)
-    })
-    expenses.forEach((expense) => known.set(expense, byId.get(expense.id) ?? []))
-
-    const items = data.expenses.flatMap((expense) => known.get(expense) ?? []).concat(others)
-    last = { data, today, known, items }
-    return items
+    if (today !== day) [day, lists, bySplits] = [today, new WeakMap(), new WeakMap()]
+    const known = bySplits.get(data.splits) ?? new WeakMap()
+    const list = lists.get(data) ?? deriveChanged((part) => derive(part, today), data, known)
+    bySplits.set(data.splits, known)
+    lists.set(data, list)
+    return list
   }
 }

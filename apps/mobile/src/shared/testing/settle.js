@@ -6,6 +6,6 @@ export async function settle(action) {
   await act(async () => {
     result = await action?.()
   })
-  for (let turn = 0; turn < 3; turn += 1) await act(() => jest.advanceTimersByTimeAsync(1))
+  for (let turn = 0; turn < 3; turn += 1) await act(() => jest.advanceTimersByTimeAsync(100))
   return result
 }

@@ -21,20 +21,18 @@ export function PagedList<Item extends { id: string }>({ query, renderRow, empty
   ) : null
 
   return (
-    <QueryState query={query}>
-      {(items) => (
-        <List
-          {...{ items, empty, footer }}
-          keyOf={({ id }) => id}
-          renderRow={(item) => (
-            <Card rows className="mx-4 my-1.5">
-              {renderRow(item)}
-            </Card>
-          )}
-          onRefresh={() => query.refetch({ throwOnError: true })}
-          onEndReached={() => query.hasNextPage && query.fetchNextPage()}
-        />
+    <List
+      items={query.data ?? []}
+      keyOf={({ id }) => id}
+      renderRow={(item) => (
+        <Card rows className="mx-4 my-1.5">
+          {renderRow(item)}
+        </Card>
       )}
-    </QueryState>
+      empty={<QueryState query={query}>{() => empty}</QueryState>}
+      footer={footer}
+      onRefresh={() => query.refetch({ throwOnError: true })}
+      onEndReached={() => query.hasNextPage && query.fetchNextPage()}
+    />
   )
 }

@@ -1,10 +1,12 @@
 import { router } from 'expo-router'
 import { useTranslation } from 'react-i18next'
+import { useStore } from '@/shared/store'
 import { Button } from '@/shared/ui/button'
 import { EmptyState } from '@/shared/ui/empty-state'
 
 export function FirstBill({ testID }: { testID: string }) {
   const { t } = useTranslation('bills')
+  const isClosing = useStore(({ user }) => Boolean(user?.deletionRequestedAt))
   return (
     <EmptyState
       testID={testID}
@@ -12,7 +14,9 @@ export function FirstBill({ testID }: { testID: string }) {
       title={t('empty.title')}
       message={t('empty.message')}
     >
-      <Button icon="add" label={t('empty.action')} onPress={() => router.push('/expense/new')} />
+      {!isClosing && (
+        <Button icon="add" label={t('empty.action')} onPress={() => router.push('/expense/new')} />
+      )}
     </EmptyState>
   )
 }

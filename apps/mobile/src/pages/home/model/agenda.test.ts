@@ -1,5 +1,5 @@
 import { bill, dataOf, marked, TODAY } from '@/shared/testing/bills'
-import { agendaOf } from './agenda'
+import { agendaOf, paidToday } from './agenda'
 
 const agenda = (expenses) => agendaOf(dataOf(expenses), TODAY)
 const lines = (entries) => entries.map(({ name, date }) => `${name} ${date}`)
@@ -19,14 +19,16 @@ it('lists overdue bills apart, oldest first, without using up the next five', ()
 
 it('leaves out paused and cancelled bills', () => {
   const stopped = [bill({ status: 'paused' }), bill({ name: 'Gym', status: 'cancelled' })]
-  expect(agenda(stopped)).toEqual({ overdue: [], next: [], paidToday: [], trials: [] })
+  expect(agenda(stopped)).toEqual({ overdue: [], next: [], trials: [] })
 })
 
 it('keeps what was paid today at hand, with the amount that was paid', () => {
   const rent = marked(bill(), [{ dueDate: '2027-01-31', state: 'paid', amountMinor: 99 }])
-  const { next, paidToday } = agenda([rent])
+  const { next } = agenda([rent])
   expect(lines(next)).toEqual(['Rent 2027-02-28'])
-  expect(paidToday).toMatchObject([{ date: '2027-01-31', state: 'paid', amountMinor: 99 }])
+  expect(paidToday(dataOf([rent]), TODAY)).toMatchObject([
+    { date: '2027-01-31', state: 'paid', amountMinor: 99 },
+  ])
 })
 
 it('counts neither a skip nor an earlier day’s payment as paid today', () => {
@@ -36,5 +38,5 @@ it('counts neither a skip nor an earlier day’s payment as paid today', () => {
     [{ dueDate: '2027-01-31', state: 'paid' }],
     '2027-01-14',
   )
-  expect(agenda([skipped, earlier]).paidToday).toEqual([])
+  expect(paidToday(dataOf([skipped, earlier]), TODAY)).toEqual([])
 })

@@ -1,22 +1,9 @@
 import type { CalendarDate } from '@dueday/dates'
-import {
-  dueDateOn,
-  trialsEndingSoon,
-  type Commitment,
-  type Entry,
-  type PersonalData,
-} from '@dueday/domain'
+import { dueDateOn, trialsEndingSoon, type Entry, type PersonalData } from '@dueday/domain'
 import { inDueOrder } from '@/entities/entry'
 import { remembered, rememberedCommitments } from '@/shared/store'
 
 export const SECTION_ROWS = 5
-
-export interface Agenda {
-  overdue: Entry[]
-  next: Entry[]
-  paidToday: Entry[]
-  trials: Commitment[]
-}
 
 /** For each bill, the latest date that the user ticked off today. */
 const ticksToday = remembered(({ expenses }, today) =>
@@ -32,7 +19,8 @@ const ticksToday = remembered(({ expenses }, today) =>
 )
 
 /** The latest first. */
-function paidToday(data: PersonalData, commitments: Commitment[], today: CalendarDate): Entry[] {
+export function paidToday(data: PersonalData, today: CalendarDate): Entry[] {
+  const commitments = rememberedCommitments(data, today)
   return [...ticksToday(data, today)]
     .sort((a, b) => b.at - a.at)
     .slice(0, SECTION_ROWS)
@@ -44,7 +32,7 @@ function paidToday(data: PersonalData, commitments: Commitment[], today: Calenda
 }
 
 /** Each bill, share and subscription appears by its earliest open date. */
-export function agendaOf(data: PersonalData, today: CalendarDate): Agenda {
+export function agendaOf(data: PersonalData, today: CalendarDate) {
   const commitments = rememberedCommitments(data, today)
   const open = inDueOrder(commitments)
     .map(({ next }) => next)
@@ -53,7 +41,6 @@ export function agendaOf(data: PersonalData, today: CalendarDate): Agenda {
   return {
     overdue,
     next: open.slice(overdue.length, overdue.length + SECTION_ROWS),
-    paidToday: paidToday(data, commitments, today),
     trials: trialsEndingSoon(commitments, today),
   }
 }

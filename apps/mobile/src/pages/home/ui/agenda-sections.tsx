@@ -1,7 +1,7 @@
 import type { CalendarDate } from '@dueday/dates'
-import type { Entry } from '@dueday/domain'
+import type { Entry, PersonalData } from '@dueday/domain'
 import { router } from 'expo-router'
-import { useCallback, type ReactNode } from 'react'
+import { useCallback, useMemo, type ReactNode } from 'react'
 import { useTranslation } from 'react-i18next'
 import { setDueState, useTicks } from '@/features/pay-bill'
 import { BelowFold } from '@/shared/ui/below-fold'
@@ -9,15 +9,17 @@ import { Button } from '@/shared/ui/button'
 import { Card } from '@/shared/ui/card'
 import { Section } from '@/shared/ui/section'
 import { Text } from '@/shared/ui/text'
-import { SECTION_ROWS, type Agenda } from '../model/agenda'
+import { agendaOf, paidToday, SECTION_ROWS } from '../model/agenda'
 import { AgendaRow, TrialRow } from './agenda-row'
 
 const keyOf = ({ refId, date }: Entry) => `${refId} ${date}`
 
-export function AgendaSections({ agenda, today }: { agenda: Agenda; today: CalendarDate }) {
+type Props = { data: PersonalData; today: CalendarDate }
+
+export function AgendaSections({ data, today }: Props) {
   const { t } = useTranslation('bills')
-  const { shown, isTicked, tick } = useTicks(agenda)
-  const { overdue, trials, next, paidToday } = shown
+  const { shown, isTicked, tick } = useTicks(data)
+  const { overdue, trials, next } = useMemo(() => agendaOf(shown, today), [shown, today])
   const handleTick = useCallback(
     (entry: Entry) =>
       tick(keyOf(entry), () => setDueState(entry, entry.state === 'paid' ? 'due' : 'paid')),
@@ -52,9 +54,7 @@ export function AgendaSections({ agenda, today }: { agenda: Agenda; today: Calen
         </Card>
       </Section>
       <BelowFold>
-        <Rows testID="paid-today" title={t('home.paidToday')} count={paidToday.length} status="all">
-          {paidToday.map(row)}
-        </Rows>
+        <PaidToday data={shown} today={today} row={row} />
         <Rows testID="trials" title={t('home.trials')} count={trials.length} status="trial">
           {trials.slice(0, SECTION_ROWS).map((trial) => (
             <TrialRow key={trial.refId} trial={trial} today={today} />
@@ -62,6 +62,16 @@ export function AgendaSections({ agenda, today }: { agenda: Agenda; today: Calen
         </Rows>
       </BelowFold>
     </>
+  )
+}
+
+function PaidToday({ data, today, row }: Props & { row: (entry: Entry) => ReactNode }) {
+  const { t } = useTranslation('bills')
+  const entries = useMemo(() => paidToday(data, today), [data, today])
+  return (
+    <Rows testID="paid-today" title={t('home.paidToday')} count={entries.length} status="all">
+      {entries.map(row)}
+    </Rows>
   )
 }
 

@@ -15,7 +15,6 @@ import { DeletionNotice } from '@/widgets/deletion-notice'
 import { InboxButton } from '@/widgets/inbox-button'
 import { PastDueCards } from '@/widgets/past-due'
 import { SplitsSummary } from '@/widgets/splits-summary'
-import { agendaOf } from '../model/agenda'
 import { AgendaSections } from './agenda-sections'
 import { MonthSummary } from './month-summary'
 
@@ -55,7 +54,7 @@ const Month = memo(function Month({ data, today }: { data: PersonalData; today: 
   return (
     <>
       <MonthSummary data={data} today={today} />
-      <AgendaSections agenda={agendaOf(data, today)} today={today} />
+      <AgendaSections data={data} today={today} />
       <BelowFold>
         <BudgetBar />
       </BelowFold>
