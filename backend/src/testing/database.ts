@@ -12,7 +12,8 @@ export const onPostgres = TEST_DATABASE_URL !== undefined
 export async function openTestDatabase() {
   if (!TEST_DATABASE_URL) {
     const database = openSqlite(':memory:')
-    onTestFinished(() => database.db.destroy())
+    // Transactions take turns, so this one waits for any that a request left behind.
+    onTestFinished(() => database.transaction(async () => {}).finally(() => database.db.destroy()))
     return { database, url: undefined }
   }
   const name = `test_${randomUUID().replaceAll('-', '')}`

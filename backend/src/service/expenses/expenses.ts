@@ -48,7 +48,7 @@ export function saveExpense(
   editedAt?: number,
 ): Promise<ExpenseDetail> {
   return transactAs(context, ownerId, async (work, owner) => {
-    const stored = await writeExpense(work, owner, id, edit, editedAt)
+    const stored = await writeExpense(work, owner, id, edit, { editedAt })
     if (!stored) throw notFound('expense')
     return toDetail(stored, owner, work.now)
   })

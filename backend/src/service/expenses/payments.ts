@@ -9,11 +9,12 @@ import {
 } from '@dueday/domain'
 import { en } from '@dueday/i18n'
 import { v5 as derivedId } from 'uuid'
+import { lockExpense } from '../../repository/expenses'
 import type { UserRow } from '../../repository/tables/accounts'
 import { transactAs } from '../accounts/users'
 import type { Context } from '../context'
 import { pageOf } from '../paging'
-import { invalid } from '../refusal'
+import { invalid, notFound } from '../refusal'
 import { instantAt } from '../zones'
 import { ownExpense } from './expenses'
 import { writeExpense } from './write'
@@ -57,11 +58,13 @@ export async function listPayments(
 export function putPayment(context: Context, ownerId: string, id: string, edit: DueDateEdit) {
   return transactAs(context, ownerId, async (work, owner): Promise<PaymentRecord> => {
     const today = localDate(work.now, owner.timeZone)
-    const { expense: before } = await ownExpense(work, ownerId, id)
+    const locked = await lockExpense(work.db, id)
+    if (locked?.ownerId !== ownerId) throw notFound('expense')
+    const before = locked.expense
     const due = dueDateOn(before, edit.dueDate, today)
     if (!due) throw invalid({ dueDate: en.validation.notADueDate })
 
-    const stored = await writeExpense(work, owner, id, { kind: 'mark', dates: [edit] })
+    const stored = await writeExpense(work, owner, id, { kind: 'mark', dates: [edit] }, { locked })
     const after = stored?.expense ?? before
     // Undoing a payment made under an earlier schedule takes its date away.
     return toRecord(after, dueDateOn(after, due.date, today) ?? { ...due, state: 'due' }, owner)

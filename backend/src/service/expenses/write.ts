@@ -39,10 +39,10 @@ export async function writeExpense(
   owner: UserRow,
   id: string,
   edit: ExpenseEdit,
-  editedAt = work.now,
+  { editedAt = work.now, locked }: { editedAt?: number; locked?: StoredExpense } = {},
 ): Promise<StoredExpense | null> {
   const { db, now, context } = work
-  const before = await lockExpense(db, id)
+  const before = locked ?? (await lockExpense(db, id))
   if (before && before.ownerId !== owner.id) throw notFound('expense')
   if (before && edit.kind === 'create') return before
   if (!before) {

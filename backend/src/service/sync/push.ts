@@ -15,7 +15,7 @@ async function applyEdit(work: Work, user: UserRow, unchecked: unknown, stampOf:
   const { data: edit, error } = queuedEditSchema.safeParse(unchecked)
   if (error) throw invalidInput(error.issues)
   if (edit.kind === 'read') await markRead(work, user.id, edit.ids)
-  else await writeExpense(work, user, edit.expenseId, edit, stampOf(edit))
+  else await writeExpense(work, user, edit.expenseId, edit, { editedAt: stampOf(edit) })
 }
 
 /** Applies a device's queued edits in order, each at most once, and returns those it refused. */
