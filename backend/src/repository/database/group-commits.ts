@@ -42,9 +42,9 @@ async function runInSavepoint(db: Db, member: Member) {
  * Runs the transactions that arrive in one turn of the event loop under a single commit. They share
  * one flush to disk, and waiting for that turn keeps a job's batches from starving requests.
  */
-export function groupCommits(connection: Db, checkpoints: Checkpoints): Database['transaction'] {
+export function groupCommits(connection: Db, checkpoints: Checkpoints) {
   const waiting: Member[] = []
-  let isCommitting = false
+  let committing: Promise<void> | undefined
 
   async function commitGroup() {
     const group: Member[] = []
@@ -58,6 +58,7 @@ export function groupCommits(connection: Db, checkpoints: Checkpoints): Database
       }
     }
     try {
+      await checkpoints.beforeWriting()
       await connection.transaction().execute(runMembers)
       for (const answer of answers) answer()
     } catch (error) {
@@ -67,18 +68,16 @@ export function groupCommits(connection: Db, checkpoints: Checkpoints): Database
   }
 
   async function commitWaiting() {
-    isCommitting = true
     await nextTurn()
     while (waiting.length > 0) {
-      await checkpoints.beforeWriting()
       const start = performance.now()
       await commitGroup()
       await (performance.now() - start < GROUP_MS ? nextTurn() : letRequestsIn())
     }
-    isCommitting = false
+    committing = undefined
   }
 
-  return (run) =>
+  const transaction: Database['transaction'] = (run) =>
     new Promise((resolve, reject) => {
       waiting.push({
         reject,
@@ -87,6 +86,8 @@ export function groupCommits(connection: Db, checkpoints: Checkpoints): Database
           return () => resolve(result)
         },
       })
-      if (!isCommitting) void commitWaiting()
+      committing ??= commitWaiting()
     })
+
+  return { transaction, finish: async () => committing }
 }

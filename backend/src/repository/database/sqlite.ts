@@ -8,7 +8,7 @@ import {
   type DatabaseConnection,
 } from 'kysely'
 import type { Tables } from '../tables'
-import { checkpointInBackground, type Checkpoints } from './checkpoints'
+import { checkpointInBackground } from './checkpoints'
 import type { Database } from './database'
 import { groupCommits } from './group-commits'
 import { cachedStatements } from './sqlite-statements'
@@ -30,10 +30,7 @@ export function connectSqlite(file: string): BetterSqlite3.Database {
 }
 
 class Driver extends SqliteDriver {
-  constructor(
-    private readonly sqlite: BetterSqlite3.Database,
-    private readonly checkpoints: Checkpoints,
-  ) {
+  constructor(private readonly sqlite: BetterSqlite3.Database) {
     super({ database: { close: () => sqlite.close(), prepare: cachedStatements(sqlite) } })
   }
 
@@ -45,11 +42,6 @@ class Driver extends SqliteDriver {
   // After a full disk SQLite has rolled back already, and an error here would hide the cause.
   override async rollbackTransaction(connection: DatabaseConnection) {
     if (this.sqlite.inTransaction) await super.rollbackTransaction(connection)
-  }
-
-  override async destroy() {
-    await this.checkpoints.finish()
-    await super.destroy()
   }
 }
 
@@ -65,9 +57,13 @@ export function openSqlite(file: string): Database {
   const database = connectSqlite(file)
   const checkpoints = checkpointInBackground(database)
   const dialect = Object.assign(new SqliteDialect({ database }), {
-    createDriver: () => new Driver(database, checkpoints),
+    createDriver: () => new Driver(database),
     createAdapter: () => new TransactionalAdapter(),
   })
   const db = new Kysely<Tables>({ dialect })
-  return { db, transaction: groupCommits(db, checkpoints) }
+  const commits = groupCommits(db, checkpoints)
+  const close = db.destroy.bind(db)
+  // A transaction that nobody waits for may still be queued.
+  db.destroy = () => commits.finish().then(checkpoints.finish).then(close)
+  return { db, transaction: commits.transaction }
 }
