@@ -7,7 +7,8 @@ import type { TotalRow } from '../tables/billing'
 /** Adds each row to its sum in one lane, and returns that lane's sums. */
 export function addToTotals(db: Db, rows: TotalRow[], lane: number): Promise<TotalRow[]> {
   const add = sql`on conflict ("providerId", figure, bucket, lane)
-    do update set total = "providerTotals".total + excluded.total returning *`
+    do update set total = "providerTotals".total + excluded.total 
+    returning "providerId", figure, bucket, total`
   return insertMany<'providerTotals', TotalRow>(
     db,
     'providerTotals',

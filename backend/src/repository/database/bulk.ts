@@ -9,6 +9,7 @@ import {
 import type { Tables } from '../tables'
 import type { Db } from './database'
 import { isPostgres } from './dialect'
+import { PLAN_ONCE } from './prepared'
 import { EachOf } from './sqlite-statements'
 
 const quoted = (names: string[]) => names.map((name) => `"${name}"`).join()
@@ -27,7 +28,8 @@ async function runWith<Returned>(db: Db, text: string, given: unknown) {
 
 /**
  * Inserts any number of rows, which all have the same columns. `ending` may hold
- * `on conflict` and `returning` clauses, and never a value.
+ * `on conflict` and `returning` clauses, but no value, and no `returning *`, which a migration would
+ * change under PostgreSQL's kept plan.
  */
 export async function insertMany<
   Table extends keyof Tables,
@@ -42,7 +44,11 @@ export async function insertMany<
   const columns = Object.keys(rows[0])
   const end = ending.compile(db).sql
   const insert = (source: string, given: unknown) =>
-    runWith<Returned>(db, `insert into "${table}" (${quoted(columns)}) ${source} ${end}`, given)
+    runWith<Returned>(
+      db,
+      `${PLAN_ONCE}insert into "${table}" (${quoted(columns)}) ${source} ${end}`,
+      given,
+    )
   if (isPostgres(db)) {
     return insert(`select ${quoted(columns)} from ${fromJson(table)}`, JSON.stringify(rows))
   }

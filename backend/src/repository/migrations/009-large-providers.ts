@@ -1,6 +1,6 @@
 import type { Kysely } from 'kysely'
 import { columnTypes, isPostgres } from '../database/dialect'
-import { primary } from './columns'
+import { primary, required } from './columns'
 
 const CUSTOMER_LISTS = {
   subscriptions_by_provider: ['providerId', 'id'],
@@ -24,6 +24,11 @@ export async function up(db: Kysely<unknown>): Promise<void> {
     .createTable('payerNotices')
     .addColumn('id', columnTypes(db).key, primary)
     .addColumn('endedPlanName', 'text')
+    .execute()
+  // Earlier attempts had random keys, so a period under way can count from nothing.
+  await db.schema
+    .alterTable('subscriptions')
+    .addColumn('periodAttempts', 'integer', (column) => required(column).defaultTo(0))
     .execute()
   if (!isPostgres(db)) await addSearchTextToIndexes(db)
 }

@@ -68,6 +68,8 @@ export interface SubscriptionRow extends Price, Anchor, Standing {
   cardAuthRef: string
   externalSubCode: string
   attemptCount: number
+  /** How many of those were for the first unpaid period. */
+  periodAttempts: number
   pendingAttemptId: string | null
   /** When to ask the gateway about the pending attempt or, with none, to give up the cards. */
   gatewayAt: number | null

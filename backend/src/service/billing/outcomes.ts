@@ -25,7 +25,12 @@ export interface Outcome {
 }
 
 export function withPeriodPaid(record: SubscriptionRecord, at: number): SubscriptionRecord {
-  return advance(record, { kind: 'paid', at, periodEnd: periodEnd(record, record.paidPeriods) })
+  const paid = advance(record, {
+    kind: 'paid',
+    at,
+    periodEnd: periodEnd(record, record.paidPeriods),
+  })
+  return Object.assign(paid, { periodAttempts: 0 })
 }
 
 /** With no attempt left pending, the cards of an ended subscription can be given up. */
@@ -73,7 +78,8 @@ function recordFailure(
   const kind = declineKind(cause)
   const at = answerTime(attemptedAt, work.now)
   const after = closeAttempt(changes, before, advance(before, { kind, at, reason }))
-  if (reason === 'voided') return
+  // A live one meets a voided key only after a restore, and must be told as of any decline.
+  if (reason === 'voided' && !isLive(before.state)) return
 
   const wording =
     after.nextChargeAt === null

@@ -46,6 +46,7 @@ export function newSubscription(
     ...card,
     ...openingStanding(anchor.anchorAt, opening === 'carry_over'),
     attemptCount: 0,
+    periodAttempts: 0,
     pendingAttemptId: null,
     gatewayAt: null,
     newCardAt: null,
