@@ -1,25 +1,19 @@
 import { useSyncExternalStore } from 'react'
 import { AccessibilityInfo } from 'react-native'
 import { errorMessage } from './error-message'
+import { observable } from './observable'
 
 const SHOWN_MS = 4000
 const SHOWN_WITH_UNDO_MS = 8000
 
 type ToastOptions = { onUndo?: () => unknown; failed?: boolean }
 
-let current: (ToastOptions & { message: string }) | undefined
+const current = observable<(ToastOptions & { message: string }) | undefined>(undefined)
 let timer: ReturnType<typeof setTimeout> | undefined
-const listeners = new Set<() => void>()
 
-function publish(toast: typeof current) {
+function publish(toast: ReturnType<typeof current.get>) {
   clearTimeout(timer)
-  current = toast
-  listeners.forEach((listener) => listener())
-}
-
-function subscribe(listener: () => void) {
-  listeners.add(listener)
-  return () => listeners.delete(listener)
+  current.set(toast)
 }
 
 export const dismissToast = () => publish(undefined)
@@ -33,4 +27,4 @@ export function showToast(message: string, options: ToastOptions = {}) {
 
 export const showError = (error: unknown) => showToast(errorMessage(error), { failed: true })
 
-export const useToast = () => useSyncExternalStore(subscribe, () => current)
+export const useToast = () => useSyncExternalStore(current.subscribe, current.get)

@@ -41,6 +41,7 @@ export function List<Item>(props: ListProps<Item>) {
   return (
     <div
       ref={scroller}
+      tabIndex={0}
       data-testid={props.testID}
       className="list"
       style={{ paddingBottom: useTabBarInset() }}

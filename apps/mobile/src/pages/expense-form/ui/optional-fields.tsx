@@ -7,9 +7,9 @@ import { leadText } from '@/entities/entry'
 import { AttachmentField } from '@/features/attach-file'
 import { fieldProps } from '@/shared/lib/forms'
 import { DateField } from '@/shared/ui/date-field'
+import { FormSelectField } from '@/shared/ui/form-select-field'
 import { FormTextField } from '@/shared/ui/form-text-field'
 import { Box } from '@/shared/ui/primitives'
-import { SelectField } from '@/shared/ui/select-field'
 import { SwitchRow } from '@/shared/ui/switch-row'
 import type { FormControl } from '../model/form-schema'
 
@@ -31,31 +31,21 @@ export const OptionalFields = memo(function OptionalFields({ control, expenseId,
   return (
     <>
       <Box className="flex-row flex-wrap items-start gap-x-3 gap-y-4">
-        <Controller
+        <FormSelectField
           control={control}
           name="category"
-          render={(field) => (
-            <SelectField
-              {...fieldProps(field)}
-              testID="category"
-              className="grow basis-40"
-              label={t('form.category')}
-              options={categories}
-            />
-          )}
+          testID="category"
+          className="grow basis-40"
+          label={t('form.category')}
+          options={categories}
         />
-        <Controller
+        <FormSelectField
           control={control}
           name="reminderLeadDays"
-          render={(field) => (
-            <SelectField
-              {...fieldProps(field)}
-              testID="reminder"
-              className="grow basis-40"
-              label={t('form.reminder')}
-              options={leads}
-            />
-          )}
+          testID="reminder"
+          className="grow basis-40"
+          label={t('form.reminder')}
+          options={leads}
         />
       </Box>
       <Controller

@@ -24,7 +24,7 @@ export function TabButton({ tab, active, ...presses }: Props) {
       <Text
         variant="caption"
         numberOfLines={1}
-        maxFontSizeMultiplier={1.1}
+        maxFontSizeMultiplier={1}
         className={cn('tracking-tight', active && 'font-medium text-on-tint')}
       >
         {t(`tabs.${tab.label}`)}
