@@ -74,3 +74,14 @@ test('a refusal for too many tries says when to come back, and is not cached', a
     headers: { 'retry-after': '3600', 'cache-control': 'no-store' },
   })
 })
+
+test('deep nesting is refused, but brackets in a text are not nesting', async () => {
+  const owner = await (await startServer()).signUp()
+  const deep = JSON.parse('['.repeat(32) + ']'.repeat(32))
+  const refused = await owner.send('POST', '/expenses', monthlyBill({ name: 'a\\', extra: deep }))
+  expect(refused).toMatchObject({ status: 422, body: { message: 'Nest at most 32 levels deep' } })
+  const note = `"${'[{'.repeat(100)}`
+  expect(await owner.post('/expenses', monthlyBill({ note, extra: deep[0] }))).toMatchObject({
+    note,
+  })
+})

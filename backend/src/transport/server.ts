@@ -6,20 +6,12 @@ import { notFound } from '../service/refusal'
 import type { Api, Routes } from './api'
 import { requireSessions } from './authentication'
 import { answerErrors } from './errors'
+import { parseJsonBodies } from './json-bodies'
 import { answerUnreadable } from './unreadable-requests'
 
 const MAX_JSON_BYTES = 1024 * 1024
 // Fastify would wait for ever for a body. This lets a 10 MB file through at 300 kbit/s.
 const RECEIVE_WITHIN_MS = 300_000
-
-function acceptEmptyJsonBodies(api: Api): void {
-  const parse = api.getDefaultJsonParser('error', 'error')
-  api.addContentTypeParser<string>(
-    'application/json',
-    { parseAs: 'string' },
-    (request, body, done) => (body === '' ? done(null, undefined) : parse(request, body, done)),
-  )
-}
 
 /** A phone's HTTP cache would otherwise keep answers on disk after its user has signed out. */
 const keepOutOfCaches: onRequestHookHandler = (_request, reply, done) => {
@@ -49,7 +41,7 @@ export function createApi(context: Context, routes: Routes[], trustProxy?: strin
   api.setSerializerCompiler(() => (answer) => JSON.stringify(answer))
   api.setErrorHandler(answerError)
   api.setNotFoundHandler(() => Promise.reject(notFound('route')))
-  acceptEmptyJsonBodies(api)
+  parseJsonBodies(api)
 
   // Sessions are bearer tokens, not cookies, so another origin's page gains nothing by calling.
   void api.register(cors, { methods: ['GET', 'POST', 'PUT', 'PATCH', 'DELETE'], maxAge: 7200 })
