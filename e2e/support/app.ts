@@ -20,8 +20,11 @@ export async function openApp(page: Page, account: Credentials, route = '/') {
 
 /** Fails on anything that axe rates serious or critical, by `rules` or else by all of its rules. */
 export async function expectAccessible(page: Page, rules?: string[]) {
-  // The legacy mode opens no second page for each check.
-  const axe = new AxeBuilder({ page }).options({ resultTypes: ['violations'] }).setLegacyMode()
+  // For speed, a page gets axe's source only once, and the legacy mode opens no second page.
+  const axeSource = (await page.evaluate(() => 'axe' in window)) ? ';' : undefined
+  const axe = new AxeBuilder({ page, axeSource })
+    .options({ resultTypes: ['violations'] })
+    .setLegacyMode()
   const { violations } = await (rules ? axe.withRules(rules) : axe).analyze()
   const findings = violations
     .filter(({ impact }) => impact === 'serious' || impact === 'critical')
