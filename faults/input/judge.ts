@@ -1,4 +1,5 @@
 import assert from 'node:assert/strict'
+import { availableParallelism, loadavg } from 'node:os'
 import { errorSchema } from '@dueday/api'
 import { exchange, type Answer } from '../support/http'
 import type { Installation } from '../support/installation'
@@ -11,6 +12,9 @@ export const PRIVATE_MARK = 'confidential'
 const INTERNALS = /\bat \S+ \(\S+:\d+:\d+\)|SQLITE_|\$argon2|violates \w+|syntax error at/
 const LONGEST_REFUSAL_BYTES = 10_000
 const MOST_TRIES = 5
+
+/** How many times longer everything takes, where more processes are at work than there are cores. */
+const crowding = () => Math.max(1, (loadavg()[0] ?? 0) / availableParallelism())
 
 const nameOf = ({ method, path }: Route) => `${method} ${path}`
 
@@ -45,7 +49,7 @@ export function createJudge(site: Installation, slowMs: number) {
     for (let tries = 1; ; tries += 1) {
       const start = performance.now()
       const answer = await exchange(site, url, init)
-      const isSlow = answer.status >= 400 && performance.now() - start > slowMs
+      const isSlow = answer.status >= 400 && performance.now() - start > slowMs * crowding()
       if (tries === MOST_TRIES || (!isSlow && answer.status !== 0)) return { ...answer, isSlow }
     }
   }
