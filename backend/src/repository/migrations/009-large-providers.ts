@@ -7,7 +7,7 @@ const CUSTOMER_LISTS = {
   subscriptions_by_state: ['providerId', 'state', 'id'],
 }
 
-/** A search then reads no row but those that match. PostgreSQL scans its rows as fast without. */
+/** A search then reads only rows that match. PostgreSQL would rewrite the entries at each charge. */
 async function addSearchTextToIndexes(db: Kysely<unknown>): Promise<void> {
   for (const [name, columns] of Object.entries(CUSTOMER_LISTS)) {
     await db.schema.dropIndex(name).execute()
