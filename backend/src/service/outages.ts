@@ -1,4 +1,5 @@
 import type { Dependency } from '@dueday/api'
+import { describeProblem } from '../describe-problem'
 import type { Context } from './context'
 
 // Something that fails on and off gets a pair of lines in this time at most.
@@ -25,9 +26,8 @@ export function failing(context: Context): Dependency[] {
   return [...(known.get(context)?.current.keys() ?? [])]
 }
 
-function describe(error: unknown): string {
-  if (!(error instanceof Error)) return String(error)
-  return error.cause ? describe(error.cause) : error.message || String(Object(error).code)
+function firstCause(error: unknown): unknown {
+  return error instanceof Error && error.cause ? firstCause(error.cause) : error
 }
 
 /** Logs one line for an outage, however many requests and jobs run into it. */
@@ -40,7 +40,8 @@ export function noteOutage(context: Context, dependency: Dependency, error: unkn
   outages.current.set(dependency, logs)
   if (!logs) return
   outages.loggedAt.set(dependency, now)
-  context.log.error({ failing: dependency, cause: describe(error) }, FAILURES[dependency])
+  const cause = describeProblem(firstCause(error))
+  context.log.error({ failing: dependency, cause }, FAILURES[dependency])
 }
 
 /** Cheap enough to call after every success. */
