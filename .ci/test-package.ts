@@ -60,4 +60,7 @@ async function check(source: string) {
 
 process.on('exit', () => rmSync(scratch, { recursive: true, force: true }))
 const tarball = await run('npm', ['pack', '--silent', '--pack-destination', scratch])
-await Promise.all([check(join(scratch, tarball)), check(`git+${pathToFileURL('.').href}`)])
+const sources = [join(scratch, tarball), `git+${pathToFileURL('.').href}`]
+// The servers inherit this folder, and must find nothing of the checkout through it.
+process.chdir(scratch)
+await Promise.all(sources.map(check))
