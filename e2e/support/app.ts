@@ -21,7 +21,7 @@ export async function openApp(page: Page, account: Credentials, route = '/') {
 /** Fails on anything that axe rates serious or critical, by `rules` or else by all of its rules. */
 export async function expectAccessible(page: Page, rules?: string[]) {
   // For speed, a page gets axe's source only once, and the legacy mode opens no second page.
-  const axeSource = (await page.evaluate(() => 'axe' in window)) ? ';' : undefined
+  const axeSource = (await page.evaluate(() => 'axe' in globalThis)) ? ';' : undefined
   const axe = new AxeBuilder({ page, axeSource })
     .options({ resultTypes: ['violations'] })
     .setLegacyMode()

@@ -4,7 +4,7 @@ import { remindBatch } from '../service/expenses/reminders'
 import type { Job } from './job'
 
 // PostgreSQL takes longer over a batch than this process does, and has other cores to do it on.
-const BATCHES_AT_ONCE = 3
+const BATCHES_AT_ONCE = 2
 
 export const reminderJob: Job = {
   name: 'reminders',

@@ -2,6 +2,7 @@ import { sql } from 'kysely'
 import { insertMany } from './database/bulk'
 import type { Db } from './database/database'
 import { isOneOf, rowClaim, rowLock } from './database/dialect'
+import { prepared } from './database/prepared'
 import type { BudgetWatchRow } from './tables/budgets'
 
 export async function insertWatch(db: Db, userId: string): Promise<void> {
@@ -12,8 +13,18 @@ export async function insertWatch(db: Db, userId: string): Promise<void> {
     .execute()
 }
 
+// Every save comes through here, with one user.
+const wakeOne = prepared((db, userId: string, wakeAt: string) =>
+  db
+    .updateTable('budgetWatches')
+    .set({ wakeAt: sql`${wakeAt}` })
+    .where('userId', '=', userId),
+)
+
 /** Users with no budget have no row. The rows are locked in order, so writers cannot deadlock. */
 export async function wakeWatches(db: Db, userIds: string[], wakeAt: number): Promise<void> {
+  const [first] = userIds
+  if (first && userIds.length === 1) return void (await wakeOne(db, first, `${wakeAt}`))
   const watched = db
     .selectFrom('budgetWatches')
     .select('userId')

@@ -10,12 +10,18 @@ const MAX_TRIES = 4
 
 /** Has the client name the marked statements, which is what makes PostgreSQL keep their plans. */
 function keepPlans(client: pg.PoolClient): void {
-  const send: (config: pg.QueryConfig) => unknown = client.query.bind(client)
+  const send = client.query.bind(client)
   const names = new Map<string, string>()
   function query(text: string, values: unknown[]) {
-    if (!text.startsWith(PLAN_ONCE)) return send({ text, values })
+    if (!text.startsWith(PLAN_ONCE)) return send(text, values)
     if (!names.has(text)) names.set(text, `planned_${names.size}`)
-    return send({ text, values, name: names.get(text) })
+    // The driver's copying of a configuration object costs as much as the rest of a short query.
+    return new Promise((resolve, reject) => {
+      const query = new pg.Query(text, values, (error, result) =>
+        error ? reject(error) : resolve(result),
+      )
+      send(Object.assign(query, { name: names.get(text) }))
+    })
   }
   Object.assign(client, { query })
 }
