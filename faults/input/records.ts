@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto'
-import type { SplitSummary } from '@dueday/api'
+import type { SplitSummary, SyncResponse } from '@dueday/api'
 import { billFields } from '@dueday/sync/testing'
 import { DECLINING_CARD } from '../../backend/src/gateways/billing/test-card'
 import {
@@ -104,7 +104,9 @@ export async function furnishAccount(site: Installation, host: Account, mark: st
 /** The account's records, as its phone and its lists would show them. */
 export async function snapshot({ call, list }: Account) {
   const pull = { cursor: 0, sentAt: 0, edits: [] }
-  const { changes } = await call<{ changes: object }>('POST', '/sync', pull)
+  const { changes } = await call<Pick<SyncResponse, 'changes'>>('POST', '/sync', pull)
+  // A sync gives its records in no particular order.
+  for (const { saved } of Object.values(changes)) saved.sort((a, b) => (a.id < b.id ? -1 : 1))
   const lists = ['/expenses', '/splits', '/customers', '/notifications']
   return { changes, lists: await Promise.all(lists.map(list)) }
 }
