@@ -51,7 +51,7 @@ test('a limit stands beside what is due, and the budget can be removed', async (
   await openApp(page, owner)
   await page.getByTestId('budget-bar').click()
   await expect(page.getByTestId('limit-total-hint')).toHaveText(
-    '$1,500.00 · $1,200.00 due this month',
+    '$1,500.00 · Due this month: $1,200.00',
   )
 
   await page.getByTestId('remove-budget').click()

@@ -18,7 +18,7 @@ export const budget = {
       'Your budget is in {{before}}, and your currency is now {{currency}}. Saving replaces it with limits in {{currency}}.',
     categories: 'Limits by category',
     noLimit: 'No limit',
-    due: '{{amount}} due this month',
+    due: 'Due this month: {{amount}}',
     remove: 'Remove budget',
     removeTitle: 'Remove your budget?',
     removeMessage: 'Its limits and their alerts go. Your bills stay as they are.',

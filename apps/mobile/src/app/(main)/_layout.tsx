@@ -1,10 +1,11 @@
 import { useEffect, useState } from 'react'
-import { View } from 'react-native'
 import { SafeAreaProvider } from 'react-native-safe-area-context'
 import { useSession } from '@/entities/session'
 import { SignInRedirect } from '@/pages/auth'
 import { prepareExpenseForm } from '@/pages/expense-form'
+import { loadControls } from '@/shared/ui/load-controls'
 import { Stack } from '@/shared/ui/navigators'
+import { Box } from '@/shared/ui/primitives'
 import { Loading } from '@/shared/ui/spinner'
 import { SyncStatus } from '@/widgets/sync-status'
 
@@ -20,7 +21,10 @@ export default function MainLayout() {
   if (status === 'signed-in' && !wasSignedIn) setWasSignedIn(true)
 
   useEffect(() => {
-    const timer = setTimeout(() => prepareExpenseForm(), IDLE_MS)
+    const timer = setTimeout(() => {
+      loadControls()
+      prepareExpenseForm()
+    }, IDLE_MS)
     return () => clearTimeout(timer)
   }, [])
 
@@ -28,12 +32,12 @@ export default function MainLayout() {
   // The screen that one person left is not a link for the next to return to.
   if (status === 'signed-out') return <SignInRedirect keepLink={!wasSignedIn} />
   return (
-    <View className="flex-1 bg-page">
+    <Box className="flex-1 bg-page">
       <SyncStatus />
       {/* Measured again here, so that screens under a banner leave no room for the status bar. */}
       <SafeAreaProvider>
         <Stack />
       </SafeAreaProvider>
-    </View>
+    </Box>
   )
 }

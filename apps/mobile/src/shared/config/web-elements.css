@@ -42,6 +42,29 @@
     min-height: 0;
   }
 
+  .box[data-pointer] {
+    pointer-events: none;
+  }
+
+  [data-pointer='box-none'] > * {
+    pointer-events: auto;
+  }
+
+  .scroll-down {
+    flex: auto;
+    overflow: hidden auto;
+  }
+
+  .scroll-across {
+    overflow: auto hidden;
+    scrollbar-width: none;
+  }
+
+  .scroll-across,
+  .scroll-across > .box {
+    flex-direction: row;
+  }
+
   .pressable {
     text-align: start;
     touch-action: manipulation;

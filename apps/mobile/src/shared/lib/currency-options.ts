@@ -12,6 +12,7 @@ function nameOf(currency: string): string {
       .toLocaleString(LOCALE, { style: 'currency', currency, currencyDisplay: 'name' })
       .replace(/\p{Nd}[\p{Nd}.,٫]*/u, '')
       .trim()
+      .replace(/^./u, (first) => first.toUpperCase())
   names.set(currency, name)
   return name
 }

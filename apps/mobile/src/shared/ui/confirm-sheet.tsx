@@ -1,9 +1,9 @@
 import { useState, type ReactNode } from 'react'
 import { useTranslation } from 'react-i18next'
-import { View } from 'react-native'
 import { errorMessage } from '@/shared/lib/error-message'
 import { Button } from './button'
 import { Notice } from './notice'
+import { Box } from './primitives'
 import { Sheet, type SheetProps } from './sheet'
 import { Text } from './text'
 
@@ -48,7 +48,7 @@ function Question(props: Props) {
       <Text className="text-muted">{message}</Text>
       {children}
       {failure ? <Notice testID="confirm-error" tone="danger" message={failure} /> : null}
-      <View className="gap-2">
+      <Box className="gap-2">
         <Button
           testID="confirm"
           variant={destructive ? 'danger' : 'primary'}
@@ -62,7 +62,7 @@ function Question(props: Props) {
           label={cancelLabel ?? t('cancel')}
           onPress={onClose}
         />
-      </View>
+      </Box>
     </>
   )
 }

@@ -1,13 +1,13 @@
-import { ScrollView } from 'react-native'
 import type { FormScrollProps } from './form-scroll'
+import { Scroll } from './scroll'
 
 /** A browser scrolls the focused field into view by itself. */
 export function FormScroll({ footer, children }: FormScrollProps) {
   return (
     <>
-      <ScrollView tabIndex={0} contentContainerClassName="grow">
+      <Scroll tabIndex={0} contentContainerClassName="grow">
         {children}
-      </ScrollView>
+      </Scroll>
       {footer}
     </>
   )

@@ -1,7 +1,7 @@
 // The router's own navigators load headers and animations that a browser never shows, and hide a
 // screen with `display: none`, so that coming back to it lays it out anew.
 import { Navigator, TabRouter } from 'expo-router'
-import { useState, type ReactNode } from 'react'
+import { useCallback, useState, type ReactNode } from 'react'
 import type { TabsProps } from './navigators'
 
 export function Stack() {
@@ -46,8 +46,12 @@ function TabScenes({ renderBar }: TabsProps) {
   const { state, descriptors, navigation } = Navigator.useContext()
   const activeRoute = state.routes[state.index]?.name
   const [drawn, setDrawn] = useState([activeRoute])
-  const draw = (route?: string) => drawn.includes(route) || setDrawn([...drawn, route])
-  draw(activeRoute)
+  const draw = useCallback(
+    (route?: string) =>
+      setDrawn((before) => (before.includes(route) ? before : [...before, route])),
+    [],
+  )
+  if (!drawn.includes(activeRoute)) draw(activeRoute)
 
   return (
     <>

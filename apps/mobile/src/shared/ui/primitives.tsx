@@ -1,11 +1,12 @@
-import type {
-  PressableProps as NativePressableProps,
-  TextProps as NativeTextProps,
-  ViewProps,
+import type { JSXElementConstructor, ReactNode } from 'react'
+import {
+  Pressable,
+  Text,
+  View,
+  type PressableProps as NativePressableProps,
+  type TextProps as NativeTextProps,
+  type ViewProps,
 } from 'react-native'
-import type { ReactNode } from 'react'
-
-export { Pressable as BasePressable, Text as BaseText, View as Box } from 'react-native'
 
 // Each type names what the web twin takes too.
 type Described<Props> = Pick<Props, Extract<keyof Props, `aria-${string}` | 'role' | 'testID'>> & {
@@ -13,9 +14,13 @@ type Described<Props> = Pick<Props, Extract<keyof Props, `aria-${string}` | 'rol
   children?: ReactNode
 }
 
-export type BoxProps = Described<ViewProps> & {
-  style?: { width?: number; height?: number; backgroundColor?: string }
-}
+type Length = 'bottom' | 'left' | 'width' | 'height' | 'paddingTop' | 'paddingBottom'
+
+export type BoxProps = Described<ViewProps> &
+  Pick<ViewProps, 'accessible' | 'onAccessibilityEscape'> & {
+    pointerEvents?: 'none' | 'box-none'
+    style?: { [Name in Length]?: number | `${number}%` } & { backgroundColor?: string }
+  }
 
 export type TextProps = Described<NativeTextProps> &
   Pick<NativeTextProps, 'numberOfLines' | 'selectable' | 'maxFontSizeMultiplier'> & {
@@ -28,3 +33,7 @@ export type PressableProps = Described<NativePressableProps> &
     onPress?: () => unknown
     onPressIn?: () => unknown
   }
+
+export const Box: JSXElementConstructor<BoxProps> = View
+export const BaseText: JSXElementConstructor<TextProps> = Text
+export const BasePressable: JSXElementConstructor<PressableProps> = Pressable

@@ -6,8 +6,23 @@ import type { BoxProps, PressableProps, TextProps } from './primitives'
 /** The text size that the browser is set to. */
 const TEXT_SCALE = parseFloat(getComputedStyle(document.documentElement).fontSize) / 16
 
-export function Box({ className = '', testID, ...rest }: BoxProps) {
-  return <div data-testid={testID} className={`box ${className}`} {...(rest as AriaAttributes)} />
+export function Box(props: BoxProps) {
+  const {
+    className = '',
+    testID,
+    pointerEvents,
+    accessible: _accessible,
+    onAccessibilityEscape: _onEscape,
+    ...rest
+  } = props
+  return (
+    <div
+      data-testid={testID}
+      data-pointer={pointerEvents}
+      className={`box ${className}`}
+      {...(rest as AriaAttributes)}
+    />
+  )
 }
 
 export function BaseText(props: TextProps) {

@@ -1,15 +1,16 @@
 import { useTranslation } from 'react-i18next'
-import { TextInput, View } from 'react-native'
+import { TextInput } from 'react-native'
 import { useColors } from '@/shared/lib/use-colors'
 import { Icon } from './icon'
 import { IconButton } from './icon-button'
+import { Box } from './primitives'
 
 type Props = { value: string; onChange: (text: string) => void; label?: string; testID?: string }
 
 export function SearchField({ value, onChange, label, testID }: Props) {
   const { t } = useTranslation('common')
   return (
-    <View className="min-h-11 flex-row items-center rounded-control bg-subtle pl-3">
+    <Box className="min-h-11 flex-row items-center rounded-control bg-subtle pl-3">
       <Icon name="search" size={18} color="muted" />
       <TextInput
         testID={testID}
@@ -31,6 +32,6 @@ export function SearchField({ value, onChange, label, testID }: Props) {
           onPress={() => onChange('')}
         />
       )}
-    </View>
+    </Box>
   )
 }

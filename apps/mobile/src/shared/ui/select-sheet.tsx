@@ -1,9 +1,10 @@
 import { useState } from 'react'
 import { useTranslation } from 'react-i18next'
-import { FlatList, ScrollView } from 'react-native'
+import { FlatList } from 'react-native'
 import { foldText } from '@/shared/lib/fold-text'
 import { useIsCramped } from '@/shared/lib/use-is-cramped'
 import { OptionRow, type Option } from './option-row'
+import { Scroll } from './scroll'
 import { SearchField } from './search-field'
 import { Sheet, type SheetProps } from './sheet'
 import { Text } from './text'
@@ -53,9 +54,9 @@ function optionRow<Value extends string | number>(
 function Options<Value extends string | number>(props: Props<Value>) {
   const columns = useIsCramped() ? 1 : props.columns
   return (
-    <ScrollView className="shrink grow-0" contentContainerClassName="flex-row flex-wrap">
+    <Scroll className="shrink grow-0" contentContainerClassName="flex-row flex-wrap">
       {props.options.map((option) => optionRow(props, option, columns))}
-    </ScrollView>
+    </Scroll>
   )
 }
 

@@ -1,7 +1,8 @@
 import type { ReactNode } from 'react'
 import { useTranslation } from 'react-i18next'
-import { Modal, View } from 'react-native'
+import { Modal } from 'react-native'
 import { IconButton } from './icon-button'
+import { Box } from './primitives'
 import { SheetPanel } from './sheet-panel'
 import { SheetScroll } from './sheet-scroll'
 import { Text } from './text'
@@ -33,8 +34,8 @@ function OpenSheet({ onClose, title, scroll = true, children, testID }: SheetPro
       onRequestClose={onClose}
     >
       <SheetPanel onClose={onClose}>
-        <View testID={testID} className="shrink" onAccessibilityEscape={onClose}>
-          <View className="flex-row items-center gap-2 pb-2 pl-5 pr-3">
+        <Box testID={testID} className="shrink" onAccessibilityEscape={onClose}>
+          <Box className="flex-row items-center gap-2 pb-2 pl-5 pr-3">
             <Text
               variant="heading"
               role="heading"
@@ -52,13 +53,13 @@ function OpenSheet({ onClose, title, scroll = true, children, testID }: SheetPro
               label={t('close')}
               onPress={onClose}
             />
-          </View>
+          </Box>
           {scroll ? (
             <SheetScroll>{children}</SheetScroll>
           ) : (
-            <View className="shrink gap-2 px-5 pb-3">{children}</View>
+            <Box className="shrink gap-2 px-5 pb-3">{children}</Box>
           )}
-        </View>
+        </Box>
       </SheetPanel>
       <ToastHost />
     </Modal>

@@ -1,7 +1,8 @@
 import type { ColorToken } from '@dueday/tokens'
 import { useTranslation } from 'react-i18next'
-import { ActivityIndicator, View } from 'react-native'
+import { ActivityIndicator } from 'react-native'
 import { useColors } from '@/shared/lib/use-colors'
+import { Box } from './primitives'
 
 export function Spinner({ color = 'primary' }: { color?: ColorToken }) {
   const { t } = useTranslation('common')
@@ -11,8 +12,8 @@ export function Spinner({ color = 'primary' }: { color?: ColorToken }) {
 /** A spinner that holds the place of a screen's or a section's content. */
 export function Loading() {
   return (
-    <View testID="loading" className="grow items-center justify-center py-12">
+    <Box testID="loading" className="grow items-center justify-center py-12">
       <Spinner />
-    </View>
+    </Box>
   )
 }

@@ -8,7 +8,6 @@ import { IconButton } from './icon-button'
 import { Box } from './primitives'
 import type { ScreenProps } from './tab-screen'
 import { Text } from './text'
-import { usePullToRefresh } from './use-pull-to-refresh'
 
 type Props = ScreenProps & {
   /** The main action. It stays in view, above the keyboard too. */
@@ -21,7 +20,6 @@ export function StackScreen(props: Props) {
   const { title, actions, footer, backTo, onRefresh, scroll = true, children, testID } = props
   const { t } = useTranslation('common')
   const { top, bottom } = useSafeAreaInsets()
-  const refreshControl = usePullToRefresh(onRefresh)
   const footerBar = footer ? (
     <Box className="gap-2 border-t border-subtle bg-page px-4 py-3">{footer}</Box>
   ) : null
@@ -32,7 +30,7 @@ export function StackScreen(props: Props) {
       className="flex-1 bg-page"
       style={{ paddingTop: top, paddingBottom: bottom }}
     >
-      <Box className="min-h-15 flex-row items-center gap-1 px-2">
+      <Box className="min-h-15 flex-row items-center gap-1 p-2">
         <IconButton
           testID="back"
           icon="chevron-back"
@@ -51,7 +49,7 @@ export function StackScreen(props: Props) {
         {actions}
       </Box>
       {scroll ? (
-        <FormScroll footer={footerBar} refreshControl={refreshControl}>
+        <FormScroll footer={footerBar} onRefresh={onRefresh}>
           <Box className="grow gap-6 px-4 pb-6 pt-2">{children}</Box>
         </FormScroll>
       ) : (

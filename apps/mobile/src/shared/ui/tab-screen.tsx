@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react'
-import { ScrollView, View } from 'react-native'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
+import { Box } from './primitives'
+import { Scroll } from './scroll'
 import { Text } from './text'
-import { usePullToRefresh } from './use-pull-to-refresh'
 
 const TAB_BAR_ROOM = 104
 
@@ -30,34 +30,32 @@ export function TabScreen({
 }: ScreenProps) {
   const paddingTop = useSafeAreaInsets().top
   const paddingBottom = useTabBarInset()
-  const refreshControl = usePullToRefresh(onRefresh)
   const titleRow = (
-    <View className="flex-row items-center gap-1 pt-5">
+    <Box className="min-h-16 flex-row items-center gap-1 pt-5">
       <Text variant="title" role="heading" numberOfLines={2} className="flex-1">
         {title}
       </Text>
       {actions}
-    </View>
+    </Box>
   )
 
   return (
-    <View testID={testID} className="flex-1 bg-page" style={{ paddingTop }}>
+    <Box testID={testID} className="flex-1 bg-page" style={{ paddingTop }}>
       {scroll ? (
-        <ScrollView
-          refreshControl={refreshControl}
-          keyboardShouldPersistTaps="handled"
+        <Scroll
+          onRefresh={onRefresh}
           contentContainerClassName="grow gap-4 px-4"
           contentContainerStyle={{ paddingBottom }}
         >
           {titleRow}
-          <View className="grow gap-6">{children}</View>
-        </ScrollView>
+          <Box className="grow gap-6">{children}</Box>
+        </Scroll>
       ) : (
         <>
-          <View className="px-4 pb-4">{titleRow}</View>
-          <View className="min-h-0 flex-1">{children}</View>
+          <Box className="px-4 pb-4">{titleRow}</Box>
+          <Box className="min-h-0 flex-1">{children}</Box>
         </>
       )}
-    </View>
+    </Box>
   )
 }

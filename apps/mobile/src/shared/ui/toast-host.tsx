@@ -1,9 +1,9 @@
 import { useTranslation } from 'react-i18next'
-import { View } from 'react-native'
 import { dismissToast, showError, useToast } from '@/shared/lib/toasts'
 import { useIsTopmost } from '@/shared/lib/use-is-topmost'
 import { Icon } from './icon'
 import { Pressable } from './pressable'
+import { Box } from './primitives'
 import { useTabBarInset } from './tab-screen'
 import { Text } from './text'
 import { useKeyboardHeight } from './use-keyboard-height'
@@ -27,19 +27,19 @@ export function ToastHost() {
 
   // Only Undo takes touches, so a toast never blocks what lies under it.
   return (
-    <View pointerEvents="box-none" className="absolute inset-x-4 items-center" style={{ bottom }}>
-      <View
+    <Box pointerEvents="box-none" className="absolute inset-x-4 items-center" style={{ bottom }}>
+      <Box
         testID="toast"
         role="status"
         pointerEvents="box-none"
         className="slide-in max-w-md flex-row items-center rounded-2xl bg-ink shadow-raised"
       >
-        <View pointerEvents="none" className="shrink flex-row items-center gap-2 px-4 py-3">
+        <Box pointerEvents="none" className="shrink flex-row items-center gap-2 px-4 py-3">
           {toast.failed && <Icon name="alert-circle" size={20} color="page" />}
           <Text variant="label" className="shrink text-page">
             {toast.message}
           </Text>
-        </View>
+        </Box>
         {toast.onUndo && (
           <Pressable testID="toast-undo" className="justify-center px-4" onPress={handleUndo}>
             <Text variant="strong" className="text-page underline">
@@ -47,7 +47,7 @@ export function ToastHost() {
             </Text>
           </Pressable>
         )}
-      </View>
-    </View>
+      </Box>
+    </Box>
   )
 }

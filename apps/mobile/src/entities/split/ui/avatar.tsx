@@ -1,6 +1,6 @@
-import { View } from 'react-native'
 import { cn } from '@/shared/lib/cn'
 import { useIsNarrowerThan } from '@/shared/lib/text-room'
+import { Box } from '@/shared/ui/primitives'
 import { Text } from '@/shared/ui/text'
 
 const ROOMY_WIDTH = 350
@@ -11,7 +11,7 @@ export function Avatar({ name, outlined }: { name: string; outlined?: boolean })
   if (useIsNarrowerThan(ROOMY_WIDTH)) return null
   const [initial = '?'] = name.trim()
   return (
-    <View
+    <Box
       aria-hidden
       className={cn(
         'h-10 w-10 items-center justify-center rounded-full',
@@ -25,6 +25,6 @@ export function Avatar({ name, outlined }: { name: string; outlined?: boolean })
       >
         {initial.toLocaleUpperCase()}
       </Text>
-    </View>
+    </Box>
   )
 }

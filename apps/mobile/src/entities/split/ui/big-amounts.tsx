@@ -1,6 +1,6 @@
 import type { Money } from '@dueday/money'
-import { View } from 'react-native'
 import { MoneyFigure } from '@/shared/ui/money-figure'
+import { Box } from '@/shared/ui/primitives'
 import { Text } from '@/shared/ui/text'
 
 type Props = { label: string; amounts: Money[]; testID: string }
@@ -9,11 +9,11 @@ type Props = { label: string; amounts: Money[]; testID: string }
 export function BigAmounts({ label, amounts, testID }: Props) {
   if (amounts.length === 0) return null
   return (
-    <View testID={testID} className="max-w-full">
+    <Box testID={testID} className="max-w-full">
       <Text className="text-muted">{label}</Text>
       {amounts.map(({ amountMinor, currency }) => (
         <MoneyFigure key={currency} amountMinor={Math.abs(amountMinor)} currency={currency} />
       ))}
-    </View>
+    </Box>
   )
 }

@@ -1,8 +1,9 @@
 import { MAX_ATTACHMENTS } from '@dueday/api'
 import { useTranslation } from 'react-i18next'
-import { Platform, View } from 'react-native'
+import { Platform } from 'react-native'
 import { useAction } from '@/shared/lib/use-action'
 import { Button } from '@/shared/ui/button'
+import { Box } from '@/shared/ui/primitives'
 import { Text } from '@/shared/ui/text'
 import { chooseFile, choosePhoto, takePhoto } from '../api/pick'
 import type { PickedFile } from '../model/picked-file'
@@ -21,16 +22,16 @@ export function PickButtons({ count, onPick }: Props) {
   const disabled = camera.busy || photos.busy || files.busy
   const look = { small: true, variant: 'secondary', className: 'grow', disabled } as const
   return (
-    <View className="gap-1.5">
-      <View className="flex-row flex-wrap gap-2">
+    <Box className="gap-1.5">
+      <Box className="flex-row flex-wrap gap-2">
         <Button {...look} {...camera} testID="attach-photo" icon="camera" label={t('camera')} />
         {/* Only on iOS does the file picker leave the photo library out. */}
         {Platform.OS === 'ios' && (
           <Button {...look} {...photos} icon="images" label={t('photos')} />
         )}
         <Button {...look} {...files} testID="attach-file" icon="attach" label={t('files')} />
-      </View>
+      </Box>
       <Text variant="muted">{t('hint')}</Text>
-    </View>
+    </Box>
   )
 }

@@ -1,9 +1,9 @@
 import { useState } from 'react'
 import { useTranslation } from 'react-i18next'
-import { View } from 'react-native'
 import { Button } from '@/shared/ui/button'
 import { ConfirmSheet } from '@/shared/ui/confirm-sheet'
 import { Icon } from '@/shared/ui/icon'
+import { Box } from '@/shared/ui/primitives'
 import { Text } from '@/shared/ui/text'
 import { requestDeletion } from '../api/request-deletion'
 
@@ -38,14 +38,14 @@ export function DeleteMyData() {
         onConfirm={requestDeletion}
         onClose={() => setOpen(false)}
       >
-        <View className="gap-3">
+        <Box className="gap-3">
           {EFFECTS.map(([effect, icon]) => (
-            <View key={effect} className="flex-row items-center gap-3">
+            <Box key={effect} className="flex-row items-center gap-3">
               <Icon name={icon} />
               <Text className="flex-1 text-sm">{t(`confirm.${effect}`)}</Text>
-            </View>
+            </Box>
           ))}
-        </View>
+        </Box>
       </ConfirmSheet>
     </>
   )

@@ -1,11 +1,11 @@
 import type { ExpenseStatus } from '@dueday/domain'
 import { t as translate } from 'i18next'
 import { useTranslation } from 'react-i18next'
-import { View } from 'react-native'
 import { editExpense } from '@/entities/expense'
 import { showError, showToast } from '@/shared/lib/toasts'
 import { Button } from '@/shared/ui/button'
 import { Notice } from '@/shared/ui/notice'
+import { Box } from '@/shared/ui/primitives'
 
 type Props = { id: string; name: string; status: ExpenseStatus }
 
@@ -25,7 +25,7 @@ export function StatusActions(bill: Props) {
   const { t } = useTranslation('bills')
   if (bill.status === 'cancelled') return null
   return (
-    <View className="flex-row flex-wrap gap-2">
+    <Box className="flex-row flex-wrap gap-2">
       {bill.status !== 'paused' && (
         <Button
           testID="pause"
@@ -44,7 +44,7 @@ export function StatusActions(bill: Props) {
         label={t('manage.cancel')}
         onPress={() => changeStatus(bill, 'cancelled')}
       />
-    </View>
+    </Box>
   )
 }
 

@@ -30,5 +30,6 @@ export function useTicks<Value>(live: Value) {
     if (saving.current === 0) release.current = setTimeout(() => setHold(undefined), HOLD_MS)
   }, [])
 
-  return { shown: hold?.value ?? live, isTicked: (key: string) => !!hold?.keys.includes(key), tick }
+  const isTicked = useCallback((key: string) => !!hold?.keys.includes(key), [hold])
+  return { shown: hold?.value ?? live, isTicked, tick }
 }

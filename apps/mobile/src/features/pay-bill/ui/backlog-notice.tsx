@@ -3,12 +3,12 @@ import { currentFields, overdueDates, type Expense } from '@dueday/domain'
 import { totalsByCurrency } from '@dueday/money'
 import { useMemo } from 'react'
 import { useTranslation } from 'react-i18next'
-import { View } from 'react-native'
 import { dayText } from '@/entities/entry'
 import { money } from '@/shared/lib/money'
 import { showError } from '@/shared/lib/toasts'
 import { Button } from '@/shared/ui/button'
 import { Notice } from '@/shared/ui/notice'
+import { Box } from '@/shared/ui/primitives'
 import { adoptAutoPay, settleBacklog } from '../model/payments'
 
 export function BacklogNotice({ expense, today }: { expense: Expense; today: CalendarDate }) {
@@ -32,7 +32,7 @@ export function BacklogNotice({ expense, today }: { expense: Expense; today: Cal
       message={t('pay.backlogMessage', { amount, date: dayText(oldest.date, today) })}
     >
       {(count > 1 || offersAutoPay) && (
-        <View className="flex-row flex-wrap gap-2">
+        <Box className="flex-row flex-wrap gap-2">
           {count > 1 && (
             <Button
               small
@@ -52,7 +52,7 @@ export function BacklogNotice({ expense, today }: { expense: Expense; today: Cal
               onPress={() => adoptAutoPay(expense.id, backlog).catch(showError)}
             />
           )}
-        </View>
+        </Box>
       )}
     </Notice>
   )

@@ -1,12 +1,12 @@
 import type { DueDate, Expense, PaymentState } from '@dueday/domain'
 import { useState } from 'react'
 import { useTranslation } from 'react-i18next'
-import { View } from 'react-native'
 import { dates } from '@/shared/lib/dates'
 import { money, readAmount } from '@/shared/lib/money'
 import { showError } from '@/shared/lib/toasts'
 import { Button } from '@/shared/ui/button'
 import { MoneyField } from '@/shared/ui/money-field'
+import { Box } from '@/shared/ui/primitives'
 import { Sheet } from '@/shared/ui/sheet'
 import { correctAmount, payableOf, setDueState } from '../model/payments'
 
@@ -47,7 +47,7 @@ export function DueDateSheet({ expense, due, onClose }: Props) {
           onChange={handleType}
         />
       )}
-      <View className="gap-2">
+      <Box className="gap-2">
         {due.state === 'due' && (
           <Button
             testID="due-pay"
@@ -81,7 +81,7 @@ export function DueDateSheet({ expense, due, onClose }: Props) {
             onPress={() => handleMark('due')}
           />
         )}
-      </View>
+      </Box>
     </Sheet>
   )
 }

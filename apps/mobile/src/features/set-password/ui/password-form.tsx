@@ -2,12 +2,12 @@ import { passwordChangeSchema } from '@dueday/api'
 import { zodResolver } from '@hookform/resolvers/zod'
 import { useForm } from 'react-hook-form'
 import { useTranslation } from 'react-i18next'
-import { View } from 'react-native'
 import { api, unwrap } from '@/shared/api'
 import { submitForm } from '@/shared/lib/forms'
 import { showToast } from '@/shared/lib/toasts'
 import { FormSubmit } from '@/shared/ui/form-submit'
 import { PasswordField } from '@/shared/ui/password-field'
+import { Box } from '@/shared/ui/primitives'
 
 type Props = {
   asksForCurrent?: boolean
@@ -31,7 +31,7 @@ export function PasswordForm({ asksForCurrent, token, onSaved }: Props) {
   })
 
   return (
-    <View className="gap-4">
+    <Box className="gap-4">
       {asksForCurrent && (
         <PasswordField
           control={form.control}
@@ -59,6 +59,6 @@ export function PasswordForm({ asksForCurrent, token, onSaved }: Props) {
         label={t('newPassword.submit')}
         onPress={handleSubmit}
       />
-    </View>
+    </Box>
   )
 }

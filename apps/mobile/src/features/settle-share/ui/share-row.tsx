@@ -10,7 +10,6 @@ import {
 } from '@dueday/domain'
 import { useState } from 'react'
 import { useTranslation } from 'react-i18next'
-import { View } from 'react-native'
 import { useUser } from '@/entities/session'
 import { Avatar, lineStatus, nameFor, useSplitToday } from '@/entities/split'
 import { useOnline } from '@/shared/api'
@@ -18,6 +17,7 @@ import { dates } from '@/shared/lib/dates'
 import { money } from '@/shared/lib/money'
 import { useAction } from '@/shared/lib/use-action'
 import { IconButton } from '@/shared/ui/icon-button'
+import { Box } from '@/shared/ui/primitives'
 import { Row } from '@/shared/ui/row'
 import { Spinner } from '@/shared/ui/spinner'
 import { Text } from '@/shared/ui/text'
@@ -74,7 +74,7 @@ export function ShareRow({ split, period, line, person }: Props) {
           </Text>
         }
         value={money.format(line.shareMinor, period.currency)}
-        action={<View className="-mx-2 w-11 items-center">{mayChange && check}</View>}
+        action={<Box className="-mx-2 w-11 items-center">{mayChange && check}</Box>}
         onPress={mayChange ? () => setOpen(true) : undefined}
       />
       {open && (

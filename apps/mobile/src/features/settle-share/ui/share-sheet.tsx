@@ -1,10 +1,10 @@
 import type { Line } from '@dueday/domain'
 import { useTranslation } from 'react-i18next'
-import { View } from 'react-native'
 import { dates } from '@/shared/lib/dates'
 import { money } from '@/shared/lib/money'
 import { OfflineHint } from '@/shared/ui/offline-hint'
 import { OnlineButton } from '@/shared/ui/online-button'
+import { Box } from '@/shared/ui/primitives'
 import { Sheet } from '@/shared/ui/sheet'
 import { Text } from '@/shared/ui/text'
 import { setShare, type ShareRef } from '../model/set-share'
@@ -30,7 +30,7 @@ export function ShareSheet({ title, share, line, currency, isOwner, onClose }: P
           {t('line.paidOn', { date: dates.instant(new Date(line.paidAt).toISOString()) })}
         </Text>
       )}
-      <View className="gap-2">
+      <Box className="gap-2">
         {line.owedMinor > 0 && (
           <OnlineButton
             testID="share-pay"
@@ -55,7 +55,7 @@ export function ShareSheet({ title, share, line, currency, isOwner, onClose }: P
           />
         )}
         <OfflineHint />
-      </View>
+      </Box>
     </Sheet>
   )
 }

@@ -2,7 +2,6 @@ import { codeSchema, type NewProfile, type Session } from '@dueday/api'
 import { zodResolver } from '@hookform/resolvers/zod'
 import { useForm } from 'react-hook-form'
 import { useTranslation } from 'react-i18next'
-import { View } from 'react-native'
 import { z } from 'zod'
 import { submitForm } from '@/shared/lib/forms'
 import { showToast } from '@/shared/lib/toasts'
@@ -10,6 +9,7 @@ import { useAction } from '@/shared/lib/use-action'
 import { Button } from '@/shared/ui/button'
 import { FormSubmit } from '@/shared/ui/form-submit'
 import { FormTextField } from '@/shared/ui/form-text-field'
+import { Box } from '@/shared/ui/primitives'
 import { Text } from '@/shared/ui/text'
 import { redeemCode, requestCode, type SentCode } from '../api/codes'
 
@@ -34,7 +34,7 @@ export function CodeForm({ email, mailed, profile, onAccepted }: Props) {
   })
 
   return (
-    <View className="gap-4">
+    <Box className="gap-4">
       <Text className="text-muted">{t(mailed ? 'code.mailed' : 'code.printed', { email })}</Text>
       <FormTextField
         control={form.control}
@@ -46,7 +46,7 @@ export function CodeForm({ email, mailed, profile, onAccepted }: Props) {
         autoFocus
         onSubmitEditing={handleSubmit}
       />
-      <View className="gap-1">
+      <Box className="gap-1">
         <FormSubmit
           control={form.control}
           testID="submit-code"
@@ -54,7 +54,7 @@ export function CodeForm({ email, mailed, profile, onAccepted }: Props) {
           onPress={handleSubmit}
         />
         <Button testID="resend-code" variant="ghost" label={t('code.resend')} {...resend} />
-      </View>
-    </View>
+      </Box>
+    </Box>
   )
 }

@@ -1,9 +1,9 @@
 import { useState } from 'react'
 import { useTranslation } from 'react-i18next'
-import { View } from 'react-native'
 import { useUser } from '@/entities/session'
 import { Button } from '@/shared/ui/button'
 import { Card } from '@/shared/ui/card'
+import { Box } from '@/shared/ui/primitives'
 import { Text } from '@/shared/ui/text'
 import { useDismissal } from '../model/use-dismissal'
 import { VerifyEmailSheet } from './verify-email-sheet'
@@ -20,7 +20,7 @@ export function VerifyEmailOffer() {
     <Card testID="verify-offer" className="gap-1">
       <Text variant="strong">{t('verify.title')}</Text>
       <Text variant="muted">{t('verify.why', { email })}</Text>
-      <View className="mt-2 flex-row flex-wrap gap-2">
+      <Box className="mt-2 flex-row flex-wrap gap-2">
         <Button
           small
           testID="verify"
@@ -29,7 +29,7 @@ export function VerifyEmailOffer() {
           onPress={() => setOpen(true)}
         />
         <Button small testID="verify-later" variant="ghost" label={t('notNow')} onPress={dismiss} />
-      </View>
+      </Box>
       <VerifyEmailSheet open={open} onClose={() => setOpen(false)} />
     </Card>
   )

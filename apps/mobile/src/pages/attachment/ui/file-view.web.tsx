@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next'
-import { View } from 'react-native'
 import { Button } from '@/shared/ui/button'
 import { EmptyState } from '@/shared/ui/empty-state'
+import { Box } from '@/shared/ui/primitives'
 import type { FileViewProps } from './file-view'
 
 const FILL = { width: '100%', height: '100%', border: 0, objectFit: 'scale-down' } as const
@@ -19,13 +19,13 @@ export function FileView({ uri, name, isPdf }: FileViewProps) {
       {isPdf && !navigator.pdfViewerEnabled ? (
         <EmptyState icon="document-text" title={t('noViewer')} message={t('noViewerMessage')} />
       ) : (
-        <View className="min-h-0 flex-1 bg-subtle">
+        <Box className="min-h-0 flex-1 bg-subtle">
           {isPdf ? (
             <iframe src={`${uri}#toolbar=0&view=FitH`} title={name} style={FILL} />
           ) : (
             <img src={uri} alt={name} style={FILL} />
           )}
-        </View>
+        </Box>
       )}
       <Button
         testID="download"

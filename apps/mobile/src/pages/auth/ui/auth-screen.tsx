@@ -2,11 +2,11 @@ import type { Session } from '@dueday/api'
 import { Redirect, router, useLocalSearchParams } from 'expo-router'
 import { useState } from 'react'
 import { useTranslation } from 'react-i18next'
-import { View } from 'react-native'
 import { startSession, useSession } from '@/entities/session'
 import { CodeForm } from '@/features/verify-email'
 import { Button } from '@/shared/ui/button'
 import { Notice } from '@/shared/ui/notice'
+import { Box } from '@/shared/ui/primitives'
 import { Text } from '@/shared/ui/text'
 import { deviceProfile } from '../model/device-profile'
 import { isInvitation, returnRoute } from '../model/return-route'
@@ -69,9 +69,9 @@ function AuthScreen({ purpose }: { purpose: Purpose }) {
         {t(isInvitation(route) ? 'forInvitation' : `${purpose}.lead`)}
       </Text>
       {endedBy && endedBy !== 'user' && (
-        <View className="mb-2">
+        <Box className="mb-2">
           <Notice testID="session-ended" message={t(`ended.${endedBy}`)} />
-        </View>
+        </Box>
       )}
       <CredentialsForm
         purpose={purpose}

@@ -1,9 +1,9 @@
 import { useTranslation } from 'react-i18next'
-import { View } from 'react-native'
 import { Button } from '@/shared/ui/button'
 import { FormSubmit } from '@/shared/ui/form-submit'
 import { FormTextField } from '@/shared/ui/form-text-field'
 import { PasswordField } from '@/shared/ui/password-field'
+import { Box } from '@/shared/ui/primitives'
 import { useCredentialsForm, type CredentialsOptions } from '../model/use-credentials-form'
 
 type Props = CredentialsOptions & { onSwitch: (typedEmail: string) => void }
@@ -15,7 +15,7 @@ export function CredentialsForm({ onSwitch, ...options }: Props) {
   const isNew = purpose === 'signUp'
 
   return (
-    <View className="gap-4">
+    <Box className="gap-4">
       <FormTextField
         control={form.control}
         name="email"
@@ -49,7 +49,7 @@ export function CredentialsForm({ onSwitch, ...options }: Props) {
           onPress={() => sendCode({ forgotPassword: true })}
         />
       )}
-      <View className="gap-2">
+      <Box className="gap-2">
         <FormSubmit
           control={form.control}
           testID="submit"
@@ -70,7 +70,7 @@ export function CredentialsForm({ onSwitch, ...options }: Props) {
           label={t(`${purpose}.otherWay`)}
           onPress={() => onSwitch(form.getValues('email'))}
         />
-      </View>
-    </View>
+      </Box>
+    </Box>
   )
 }

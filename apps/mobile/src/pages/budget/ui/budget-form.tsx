@@ -3,7 +3,6 @@ import type { BudgetScope } from '@dueday/domain'
 import { zodResolver } from '@hookform/resolvers/zod'
 import { Controller, useForm } from 'react-hook-form'
 import { useTranslation } from 'react-i18next'
-import { View } from 'react-native'
 import { saveBudget, useBudget, useSpending } from '@/entities/budget'
 import { useCategoryOptions } from '@/entities/category'
 import { useToday } from '@/shared/clock'
@@ -16,6 +15,7 @@ import { useIsCramped } from '@/shared/lib/use-is-cramped'
 import { FormSubmit } from '@/shared/ui/form-submit'
 import { MoneyField } from '@/shared/ui/money-field'
 import { Notice } from '@/shared/ui/notice'
+import { Box } from '@/shared/ui/primitives'
 import { Section } from '@/shared/ui/section'
 import { StackScreen } from '@/shared/ui/stack-screen'
 import { Text } from '@/shared/ui/text'
@@ -85,10 +85,10 @@ export function BudgetForm({ currency }: { currency: string }) {
       {limitField('total', t('editor.total'))}
       <Section title={t('editor.categories')}>
         {categories.map(({ value, label, leading }) => (
-          <View key={value} className="flex-row gap-3">
-            {!isCramped && <View className="pt-9">{leading}</View>}
-            <View className="flex-1">{limitField(value, label)}</View>
-          </View>
+          <Box key={value} className="flex-row gap-3">
+            {!isCramped && <Box className="pt-9">{leading}</Box>}
+            <Box className="flex-1">{limitField(value, label)}</Box>
+          </Box>
         ))}
       </Section>
       <RemoveBudgetButton

@@ -1,9 +1,10 @@
 import { useState } from 'react'
 import { useTranslation } from 'react-i18next'
-import { Platform, View } from 'react-native'
+import { Platform } from 'react-native'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
 import { WebView } from 'react-native-webview'
 import { useColors } from '@/shared/lib/use-colors'
+import { Box } from '@/shared/ui/primitives'
 import { ErrorState } from '@/shared/ui/query-state'
 import { Loading } from '@/shared/ui/spinner'
 import { useKeyboardHeight } from '@/shared/ui/use-keyboard-height'
@@ -12,9 +13,9 @@ import { useKeyboardHeight } from '@/shared/ui/use-keyboard-height'
 const EVERY_ORIGIN = ['*']
 
 const renderLoading = () => (
-  <View className="absolute inset-0 bg-page">
+  <Box className="absolute inset-0 bg-page">
     <Loading />
-  </View>
+  </Box>
 )
 
 /** The gateway's own page. It may hold frames, such as a bank's, but cannot lead anywhere else. */

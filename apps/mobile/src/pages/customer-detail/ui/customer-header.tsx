@@ -1,10 +1,10 @@
 import type { Subscription } from '@dueday/api'
 import { useTranslation } from 'react-i18next'
-import { View } from 'react-native'
 import { customerName, nextStepText, priceText, StateBadge } from '@/entities/provider'
 import { dates } from '@/shared/lib/dates'
 import { Card } from '@/shared/ui/card'
 import { Notice } from '@/shared/ui/notice'
+import { Box } from '@/shared/ui/primitives'
 import { Row } from '@/shared/ui/row'
 import { Text } from '@/shared/ui/text'
 
@@ -14,8 +14,8 @@ export function CustomerHeader({ customer }: { customer: Subscription }) {
   const next = nextStepText(customer)
   const reason = state === 'past_due' && failureReason ? t(`reason.${failureReason}`) : undefined
   return (
-    <View className="gap-4">
-      <View>
+    <Box className="gap-4">
+      <Box>
         <Text variant="heading">{customerName(customer)}</Text>
         {payerEmail ? (
           <Text selectable variant="muted">
@@ -25,7 +25,7 @@ export function CustomerHeader({ customer }: { customer: Subscription }) {
         <Text variant="muted">
           {t('customer.since', { date: dates.instant(customer.createdAt, 'medium') })}
         </Text>
-      </View>
+      </Box>
       <Card rows>
         <Row
           title={customer.planName}
@@ -42,6 +42,6 @@ export function CustomerHeader({ customer }: { customer: Subscription }) {
           message={next}
         />
       )}
-    </View>
+    </Box>
   )
 }

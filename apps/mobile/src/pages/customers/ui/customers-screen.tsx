@@ -2,13 +2,14 @@ import { SUBSCRIPTION_STATES } from '@dueday/domain'
 import { router, useLocalSearchParams } from 'expo-router'
 import { useState } from 'react'
 import { useTranslation } from 'react-i18next'
-import { ScrollView, View } from 'react-native'
 import { CustomerRow, useCustomers } from '@/entities/provider'
 import { useDebounced } from '@/shared/lib/use-debounced'
 import { Button } from '@/shared/ui/button'
 import { Chip } from '@/shared/ui/chip'
 import { EmptyState } from '@/shared/ui/empty-state'
 import { PagedList } from '@/shared/ui/paged-list'
+import { Box } from '@/shared/ui/primitives'
+import { Scroll } from '@/shared/ui/scroll'
 import { SearchField } from '@/shared/ui/search-field'
 import { TabScreen } from '@/shared/ui/tab-screen'
 
@@ -44,21 +45,16 @@ export function CustomersScreen() {
 
   return (
     <TabScreen testID="customers-screen" title={t('common:tabs.customers')} scroll={false}>
-      <View className="px-4">
+      <Box className="px-4">
         <SearchField
           testID="customer-search"
           label={t('customers.search')}
           value={typed}
           onChange={setTyped}
         />
-      </View>
-      <View className="py-1.5">
-        <ScrollView
-          horizontal
-          showsHorizontalScrollIndicator={false}
-          contentContainerClassName="gap-2 px-4"
-          keyboardShouldPersistTaps="handled"
-        >
+      </Box>
+      <Box className="py-1.5">
+        <Scroll horizontal contentContainerClassName="gap-2 px-4">
           {[undefined, ...SUBSCRIPTION_STATES].map((choice) => (
             <Chip
               key={choice ?? 'all'}
@@ -68,8 +64,8 @@ export function CustomersScreen() {
               onPress={() => router.setParams({ state: choice })}
             />
           ))}
-        </ScrollView>
-      </View>
+        </Scroll>
+      </Box>
       <PagedList query={query} renderRow={(one) => <CustomerRow customer={one} />} empty={empty} />
     </TabScreen>
   )

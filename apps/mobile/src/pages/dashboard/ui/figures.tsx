@@ -1,10 +1,10 @@
 import type { CurrencyFigures, Dashboard } from '@dueday/api'
 import { useTranslation } from 'react-i18next'
-import { View } from 'react-native'
 import { money } from '@/shared/lib/money'
 import { useIsCramped } from '@/shared/lib/use-is-cramped'
 import { Card } from '@/shared/ui/card'
 import { MoneyFigure } from '@/shared/ui/money-figure'
+import { Box } from '@/shared/ui/primitives'
 import { Row } from '@/shared/ui/row'
 import { Section } from '@/shared/ui/section'
 import { Text } from '@/shared/ui/text'
@@ -21,16 +21,16 @@ export function Figures({ dashboard }: { dashboard: Dashboard }) {
     recovered: money.format(dashboard.recoveredThisMonthMinor, currency),
   }
   return (
-    <View className="gap-4">
-      <View>
+    <Box className="gap-4">
+      <Box>
         <Text className="text-muted">{t('dashboard.collected')}</Text>
         <MoneyFigure
           testID="collected"
           amountMinor={dashboard.collectedThisMonthMinor}
           currency={currency}
         />
-      </View>
-      <View className="flex-row flex-wrap gap-3">
+      </Box>
+      <Box className="flex-row flex-wrap gap-3">
         {(Object.keys(tiles) as (keyof typeof tiles)[]).map((name) => (
           <Card key={name} className={isCramped ? 'w-full' : 'grow basis-2/5 gap-0.5'}>
             <Text testID={`figure-${name}`} variant={tiles[name].length > 10 ? 'label' : 'heading'}>
@@ -39,8 +39,8 @@ export function Figures({ dashboard }: { dashboard: Dashboard }) {
             <Text variant="muted">{t(`dashboard.${name}`)}</Text>
           </Card>
         ))}
-      </View>
-    </View>
+      </Box>
+    </Box>
   )
 }
 

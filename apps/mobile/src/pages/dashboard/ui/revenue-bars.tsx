@@ -1,7 +1,7 @@
 import type { CurrencyFigures } from '@dueday/api'
-import { View } from 'react-native'
 import { cn } from '@/shared/lib/cn'
 import { dates } from '@/shared/lib/dates'
+import { Box } from '@/shared/ui/primitives'
 import { Text } from '@/shared/ui/text'
 
 const HEIGHT = 96
@@ -11,10 +11,10 @@ export function RevenueBars({ months }: { months: CurrencyFigures['revenueByMont
   const best = Math.max(...months.map(({ amountMinor }) => amountMinor))
   const ends = months.filter((_, index) => index === 0 || index === months.length - 1)
   return (
-    <View aria-hidden className="gap-1.5 border-b border-subtle py-3">
-      <View className="flex-row items-end gap-1.5">
+    <Box aria-hidden className="gap-1.5 border-b border-subtle py-3">
+      <Box className="flex-row items-end gap-1.5">
         {months.map(({ month, amountMinor }, index) => (
-          <View
+          <Box
             key={month}
             className={cn(
               'min-h-0.5 flex-1 rounded-[5px] bg-primary',
@@ -24,14 +24,14 @@ export function RevenueBars({ months }: { months: CurrencyFigures['revenueByMont
             style={{ height: (amountMinor / best) * HEIGHT }}
           />
         ))}
-      </View>
-      <View className="flex-row justify-between">
+      </Box>
+      <Box className="flex-row justify-between">
         {ends.map(({ month }) => (
           <Text key={month} variant="caption">
             {dates.format(month, 'monthShort')}
           </Text>
         ))}
-      </View>
-    </View>
+      </Box>
+    </Box>
   )
 }

@@ -3,7 +3,6 @@ import { currentFields, dueDateOn, openDueDates, type Expense } from '@dueday/do
 import { router, useLocalSearchParams } from 'expo-router'
 import { useState } from 'react'
 import { useTranslation } from 'react-i18next'
-import { View } from 'react-native'
 import { MissingExpense } from '@/entities/entry'
 import { useExpense } from '@/entities/expense'
 import { DeleteBillButton, StatusActions, StoppedNotice } from '@/features/manage-bill'
@@ -11,6 +10,7 @@ import { BacklogNotice, DueDateSheet, MarkPaidButton } from '@/features/pay-bill
 import { useToday } from '@/shared/clock'
 import { BelowFold } from '@/shared/ui/below-fold'
 import { Button } from '@/shared/ui/button'
+import { Box } from '@/shared/ui/primitives'
 import { StackScreen } from '@/shared/ui/stack-screen'
 import { Attachments } from '@/widgets/attachments'
 import { SplitStatus } from '@/widgets/split-status'
@@ -61,10 +61,10 @@ function ExpenseDetail({ expense }: { expense: Expense }) {
         <PaymentHistory expense={expense} today={today} onChoose={setChosenDate} />
         <Attachments expenseId={id} />
         <ExpenseFacts fields={fields} />
-        <View className="gap-2">
+        <Box className="gap-2">
           <StatusActions id={id} name={name} status={fields.status} />
           <DeleteBillButton id={id} name={name} />
-        </View>
+        </Box>
       </BelowFold>
       {chosen ? (
         <DueDateSheet expense={expense} due={chosen} onClose={() => setChosenDate(undefined)} />

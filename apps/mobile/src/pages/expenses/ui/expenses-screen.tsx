@@ -1,10 +1,10 @@
 import type { Commitment } from '@dueday/domain'
 import { memo } from 'react'
 import { useTranslation } from 'react-i18next'
-import { ScrollView } from 'react-native'
 import { FirstBill, StoreGate } from '@/entities/entry'
 import { useToday } from '@/shared/clock'
 import { rememberedCommitments, useScreenData } from '@/shared/store'
+import { Scroll } from '@/shared/ui/scroll'
 import { TabScreen, useTabBarInset } from '@/shared/ui/tab-screen'
 import { useListView, type ListViewProps } from '../model/use-list-view'
 import { ExpenseList } from './expense-list'
@@ -30,12 +30,9 @@ const Expenses = memo(function Expenses({ commitments, ...list }: Props) {
             <ExpenseList commitments={commitments} {...list} />
           </>
         ) : (
-          <ScrollView
-            contentContainerClassName="grow px-4"
-            contentContainerStyle={{ paddingBottom }}
-          >
+          <Scroll contentContainerClassName="grow px-4" contentContainerStyle={{ paddingBottom }}>
             <FirstBill testID="expenses-empty" />
-          </ScrollView>
+          </Scroll>
         )}
       </StoreGate>
     </TabScreen>

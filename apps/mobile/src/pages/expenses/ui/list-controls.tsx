@@ -1,9 +1,10 @@
 import { memo, useState } from 'react'
 import { useTranslation } from 'react-i18next'
-import { ScrollView, View } from 'react-native'
 import { useCategoryOptions } from '@/entities/category'
 import { Chip } from '@/shared/ui/chip'
 import type { IconName } from '@/shared/ui/icon'
+import { Box } from '@/shared/ui/primitives'
+import { Scroll } from '@/shared/ui/scroll'
 import { SearchField } from '@/shared/ui/search-field'
 import { SelectSheet, type Choice } from '@/shared/ui/select-sheet'
 import { SORTS, STATUS_FILTERS, type ListView } from '../model/list-view'
@@ -13,21 +14,16 @@ export const ListControls = memo(function ListControls({ view, onChange }: ListV
   const { t } = useTranslation('bills')
   const categories = useCategoryOptions()
   return (
-    <View className="gap-1.5">
-      <View className="px-4">
+    <Box className="gap-1.5">
+      <Box className="px-4">
         <SearchField
           testID="search"
           label={t('list.search')}
           value={view.search}
           onChange={(search) => onChange({ search })}
         />
-      </View>
-      <ScrollView
-        horizontal
-        showsHorizontalScrollIndicator={false}
-        keyboardShouldPersistTaps="handled"
-        contentContainerClassName="gap-2 px-4"
-      >
+      </Box>
+      <Scroll horizontal contentContainerClassName="gap-2 px-4">
         <ChoiceChip
           testID="sort"
           icon="swap-vertical"
@@ -53,8 +49,8 @@ export const ListControls = memo(function ListControls({ view, onChange }: ListV
           value={view.status}
           onChange={(status) => onChange({ status })}
         />
-      </ScrollView>
-    </View>
+      </Scroll>
+    </Box>
   )
 })
 

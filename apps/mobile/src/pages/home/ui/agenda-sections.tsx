@@ -1,7 +1,7 @@
 import type { CalendarDate } from '@dueday/dates'
 import type { Entry, PersonalData } from '@dueday/domain'
 import { router } from 'expo-router'
-import { useCallback, useMemo, type ReactNode } from 'react'
+import { memo, useCallback, useMemo, type ReactNode } from 'react'
 import { useTranslation } from 'react-i18next'
 import { setDueState, useTicks } from '@/features/pay-bill'
 import { BelowFold } from '@/shared/ui/below-fold'
@@ -17,8 +17,14 @@ const keyOf = ({ refId, date }: Entry) => `${refId} ${date}`
 type Props = { data: PersonalData; today: CalendarDate }
 
 export function AgendaSections({ data, today }: Props) {
+  return <Agenda today={today} {...useTicks(data)} />
+}
+
+type AgendaProps = ReturnType<typeof useTicks<PersonalData>> & { today: CalendarDate }
+
+// While a tick holds the rows still, the payment that it made draws none of this again.
+const Agenda = memo(function Agenda({ shown, isTicked, tick, today }: AgendaProps) {
   const { t } = useTranslation('bills')
-  const { shown, isTicked, tick } = useTicks(data)
   const { overdue, trials, next } = useMemo(() => agendaOf(shown, today), [shown, today])
   const handleTick = useCallback(
     (entry: Entry) =>
@@ -63,7 +69,7 @@ export function AgendaSections({ data, today }: Props) {
       </BelowFold>
     </>
   )
-}
+})
 
 function PaidToday({ data, today, row }: Props & { row: (entry: Entry) => ReactNode }) {
   const { t } = useTranslation('bills')
@@ -96,7 +102,7 @@ function Rows({ count, status, children, ...section }: RowsProps) {
   )
 }
 
-function SeeAll({ label, status }: { label: string; status: string }) {
+const SeeAll = memo(function SeeAll({ label, status }: { label: string; status: string }) {
   const handlePress = () => router.navigate({ pathname: '/expenses', params: { status } })
   return <Button small variant="ghost" label={label} onPress={handlePress} />
-}
+})

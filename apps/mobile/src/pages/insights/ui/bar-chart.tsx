@@ -1,6 +1,7 @@
 import type { MonthAmount } from '@dueday/domain'
 import { useState } from 'react'
 import { useTranslation } from 'react-i18next'
+// oxlint-disable-next-line no-restricted-imports -- a Box neither measures itself nor places a tap
 import { View, type GestureResponderEvent } from 'react-native'
 import { dates } from '@/shared/lib/dates'
 import { money } from '@/shared/lib/money'

@@ -1,9 +1,9 @@
 import type { CategoryCost } from '@dueday/domain'
 import { useTranslation } from 'react-i18next'
-import { View } from 'react-native'
 import { CategoryIcon } from '@/entities/category'
 import { money } from '@/shared/lib/money'
 import { Card } from '@/shared/ui/card'
+import { Box } from '@/shared/ui/primitives'
 import { Row } from '@/shared/ui/row'
 import { Section } from '@/shared/ui/section'
 import { Text } from '@/shared/ui/text'
@@ -20,9 +20,9 @@ export function CategoriesSection({ categories, currency }: Props) {
         <PieChart categories={categories} />
         {categories.map(({ category, amountMinor, percent }) => (
           // Beside the row, which drops its own icon for large text. This one is the chart's key.
-          <View key={category} className="flex-row items-center gap-3">
+          <Box key={category} className="flex-row items-center gap-3">
             <CategoryIcon category={category} />
-            <View className="flex-1">
+            <Box className="flex-1">
               <Row
                 testID={`category-${category}`}
                 title={t(`bills:category.${category}`)}
@@ -33,8 +33,8 @@ export function CategoriesSection({ categories, currency }: Props) {
                 }
                 value={money.format(amountMinor, currency)}
               />
-            </View>
-          </View>
+            </Box>
+          </Box>
         ))}
       </Card>
     </Section>

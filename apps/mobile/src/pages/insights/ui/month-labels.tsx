@@ -1,7 +1,7 @@
 import type { MonthAmount } from '@dueday/domain'
-import { View } from 'react-native'
 import { cn } from '@/shared/lib/cn'
 import { dates } from '@/shared/lib/dates'
+import { Box } from '@/shared/ui/primitives'
 import { Text } from '@/shared/ui/text'
 
 const LABEL_WIDTH = 52
@@ -13,12 +13,12 @@ export function MonthLabels({ months, chosen, width }: Props) {
   const step = width / months.length
   const every = Math.ceil(LABEL_WIDTH / step)
   return (
-    <View className="min-h-5">
+    <Box className="min-h-5">
       {months.map(
         ({ month }, index) =>
           width > 0 &&
           (chosen - index) % every === 0 && (
-            <View
+            <Box
               key={month}
               className="absolute"
               style={{ left: (index + 0.5) * step - LABEL_WIDTH / 2, width: LABEL_WIDTH }}
@@ -31,9 +31,9 @@ export function MonthLabels({ months, chosen, width }: Props) {
               >
                 {dates.format(month, 'monthShort')}
               </Text>
-            </View>
+            </Box>
           ),
       )}
-    </View>
+    </Box>
   )
 }

@@ -1,8 +1,8 @@
 import type { MonthAmount } from '@dueday/domain'
 import { useTranslation } from 'react-i18next'
-import { View } from 'react-native'
 import { dates } from '@/shared/lib/dates'
 import { money } from '@/shared/lib/money'
+import { Box } from '@/shared/ui/primitives'
 import { Text } from '@/shared/ui/text'
 
 type Props = { spent: MonthAmount; before: MonthAmount | undefined; currency: string }
@@ -12,7 +12,7 @@ export function MonthReadout({ spent, before, currency }: Props) {
   const change = spent.amountMinor - (before?.amountMinor ?? 0)
   const direction = change === 0 ? 'same' : change > 0 ? 'more' : 'less'
   return (
-    <View testID="month-readout" accessible>
+    <Box testID="month-readout" accessible>
       <Text variant="muted">{dates.format(spent.month, 'monthYear')}</Text>
       <Text variant="heading">{money.format(spent.amountMinor, currency)}</Text>
       <Text variant="muted">
@@ -23,6 +23,6 @@ export function MonthReadout({ spent, before, currency }: Props) {
             })
           : t('months.first')}
       </Text>
-    </View>
+    </Box>
   )
 }

@@ -1,11 +1,11 @@
 import type { MonthAmount } from '@dueday/domain'
 import { useState } from 'react'
 import { useTranslation } from 'react-i18next'
-import { View } from 'react-native'
 import { dates } from '@/shared/lib/dates'
 import { money } from '@/shared/lib/money'
 import { Button } from '@/shared/ui/button'
 import { Card } from '@/shared/ui/card'
+import { Box } from '@/shared/ui/primitives'
 import { Section } from '@/shared/ui/section'
 import { Text } from '@/shared/ui/text'
 import { BarChart } from './bar-chart'
@@ -25,7 +25,7 @@ export function MonthsSection({ months, currency }: { months: MonthAmount[]; cur
         <Text variant="muted">{t('months.hint')}</Text>
         {isListed &&
           [...months].reverse().map(({ month, amountMinor }) => (
-            <View
+            <Box
               key={month}
               testID={`spent-${month}`}
               accessible
@@ -33,7 +33,7 @@ export function MonthsSection({ months, currency }: { months: MonthAmount[]; cur
             >
               <Text>{dates.format(month, 'monthYear')}</Text>
               <Text variant="strong">{money.format(amountMinor, currency)}</Text>
-            </View>
+            </Box>
           ))}
         <Button
           small

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next'
-import { View } from 'react-native'
 import { BelowFold } from '@/shared/ui/below-fold'
 import { MoneyFigure } from '@/shared/ui/money-figure'
+import { Box } from '@/shared/ui/primitives'
 import { Text } from '@/shared/ui/text'
 import { BudgetBar } from '@/widgets/budget-bar'
 import { useInsights } from '../model/use-insights'
@@ -15,10 +15,10 @@ export function Overview() {
   return (
     <>
       {totalMinor > 0 && (
-        <View>
+        <Box>
           <Text className="text-muted">{t('perMonth')}</Text>
           <MoneyFigure testID="monthly-cost" amountMinor={totalMinor} currency={currency} />
-        </View>
+        </Box>
       )}
       <BudgetBar />
       <BelowFold>

@@ -1,6 +1,6 @@
 import type { CategoryCost } from '@dueday/domain'
 import { useTranslation } from 'react-i18next'
-import { View } from 'react-native'
+import { Box } from '@/shared/ui/primitives'
 import { Text } from '@/shared/ui/text'
 import { pieDrawing } from '../model/shapes'
 import { ChartCanvas } from './chart-canvas'
@@ -13,7 +13,7 @@ export function PieChart({ categories }: { categories: CategoryCost[] }) {
   const [dearest] = categories
   const inRing = { numberOfLines: 1, maxFontSizeMultiplier: 1.2 }
   return (
-    <View
+    <Box
       testID="pie-chart"
       accessible
       role="img"
@@ -22,15 +22,15 @@ export function PieChart({ categories }: { categories: CategoryCost[] }) {
     >
       <ChartCanvas {...pieDrawing(categories, SIZE)} />
       {dearest && (
-        <View className="absolute inset-[32px] items-center justify-center">
+        <Box className="absolute inset-[32px] items-center justify-center">
           <Text {...inRing} variant="heading">
             {t('categories.percent', { percent: dearest.percent })}
           </Text>
           <Text {...inRing} variant="muted">
             {t(`bills:category.${dearest.category}`)}
           </Text>
-        </View>
+        </Box>
       )}
-    </View>
+    </Box>
   )
 }

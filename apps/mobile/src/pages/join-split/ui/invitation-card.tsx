@@ -1,6 +1,5 @@
 import type { Invitation } from '@dueday/api'
 import { useTranslation } from 'react-i18next'
-import { View } from 'react-native'
 import { CategoryIcon } from '@/entities/category'
 import { cycleText } from '@/entities/entry'
 import { useUser } from '@/entities/session'
@@ -8,6 +7,7 @@ import { amountsText, BigAmounts } from '@/entities/split'
 import { dates } from '@/shared/lib/dates'
 import { Card } from '@/shared/ui/card'
 import { Notice } from '@/shared/ui/notice'
+import { Box } from '@/shared/ui/primitives'
 import { Text } from '@/shared/ui/text'
 
 export function InvitationCard({ invitation }: { invitation: Invitation }) {
@@ -24,15 +24,15 @@ export function InvitationCard({ invitation }: { invitation: Invitation }) {
 
   return (
     <>
-      <View className="items-start gap-3">
+      <Box className="items-start gap-3">
         <CategoryIcon category={invitation.category} size={56} />
-        <View className="max-w-full">
+        <Box className="max-w-full">
           <Text className="text-muted">{t('join.invites', { owner })}</Text>
           <Text variant="heading" className="text-2xl">
             {invitation.name}
           </Text>
-        </View>
-      </View>
+        </Box>
+      </Box>
       <BigAmounts
         testID="invitation-share"
         label={t('join.yourShare')}
@@ -40,10 +40,10 @@ export function InvitationCard({ invitation }: { invitation: Invitation }) {
       />
       <Card className="gap-3">
         {facts.map(([label, value]) => (
-          <View key={label} className="flex-row flex-wrap justify-between gap-x-4">
+          <Box key={label} className="flex-row flex-wrap justify-between gap-x-4">
             <Text className="text-muted">{label}</Text>
             <Text className="max-w-full font-medium">{value}</Text>
-          </View>
+          </Box>
         ))}
       </Card>
       {invitation.email !== email && (

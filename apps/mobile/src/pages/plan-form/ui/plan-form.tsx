@@ -2,13 +2,13 @@ import type { Plan, PlanFields } from '@dueday/api'
 import { zodResolver } from '@hookform/resolvers/zod'
 import { useForm } from 'react-hook-form'
 import { useTranslation } from 'react-i18next'
-import { View } from 'react-native'
 import { useOnline } from '@/shared/api'
 import { submitForm } from '@/shared/lib/forms'
 import { showToast } from '@/shared/lib/toasts'
 import { FormSubmit } from '@/shared/ui/form-submit'
 import { FormTextField } from '@/shared/ui/form-text-field'
 import { Notice } from '@/shared/ui/notice'
+import { Box } from '@/shared/ui/primitives'
 import { useLeaveGuard } from '@/shared/ui/use-leave-guard'
 import { planFormSchema, type PlanValues } from '../model/plan-values'
 import { PriceFields } from './price-fields'
@@ -38,7 +38,7 @@ export function PlanForm({ values, locked = false, save, onSaved }: Props) {
   }
 
   return (
-    <View className="gap-4">
+    <Box className="gap-4">
       <FormTextField control={control} name="name" testID="plan-name" label={t('plan.name')} />
       {locked ? (
         <Notice
@@ -73,6 +73,6 @@ export function PlanForm({ values, locked = false, save, onSaved }: Props) {
         onPress={submitForm(form, handleSave, { amountMinor: 'amount' })}
       />
       {leaveSheet}
-    </View>
+    </Box>
   )
 }

@@ -1,12 +1,12 @@
 import type { CalendarDate } from '@dueday/dates'
 import { isSeated, personName, type SplitView } from '@dueday/domain'
 import { useTranslation } from 'react-i18next'
-import { View } from 'react-native'
 import { actOnMember } from '@/entities/split'
 import { showToast } from '@/shared/lib/toasts'
 import { ConfirmButton } from '@/shared/ui/confirm-button'
 import { OfflineHint } from '@/shared/ui/offline-hint'
 import { OnlineButton } from '@/shared/ui/online-button'
+import { Box } from '@/shared/ui/primitives'
 import { Sheet } from '@/shared/ui/sheet'
 import { Text } from '@/shared/ui/text'
 import type { Member } from '../model/people'
@@ -38,7 +38,7 @@ export function MemberSheet({ split, member: { seat, balance }, isOwner, today, 
   return (
     <Sheet open testID="member-sheet" title={person} onClose={onClose}>
       {person !== email && <Text className="text-muted">{email}</Text>}
-      <View className="gap-2">
+      <Box className="gap-2">
         <ShareLinkButton split={split} seat={seat} label={t('person.shareLink')} />
         {seat.inviteUrl && split.mailsInvitations && (
           <OnlineButton
@@ -78,7 +78,7 @@ export function MemberSheet({ split, member: { seat, balance }, isOwner, today, 
           />
         )}
         <OfflineHint />
-      </View>
+      </Box>
     </Sheet>
   )
 }

@@ -2,7 +2,6 @@ import type { CalendarDate } from '@dueday/dates'
 import { OWNER_SEAT, type Period, type SplitView } from '@dueday/domain'
 import { useState } from 'react'
 import { useTranslation } from 'react-i18next'
-import { View } from 'react-native'
 import { amountsText } from '@/entities/split'
 import { ShareRows } from '@/features/settle-share'
 import { dates } from '@/shared/lib/dates'
@@ -10,6 +9,7 @@ import { Badge } from '@/shared/ui/badge'
 import { Card } from '@/shared/ui/card'
 import { Icon } from '@/shared/ui/icon'
 import { Pressable } from '@/shared/ui/pressable'
+import { Box } from '@/shared/ui/primitives'
 import { Text } from '@/shared/ui/text'
 
 type Props = { split: SplitView; period: Period; today: CalendarDate; startsOpen: boolean }
@@ -34,11 +34,11 @@ export function PeriodCard({ split, period, today, startsOpen }: Props) {
         className="flex-row items-center gap-2 py-2.5"
         onPress={() => setOpen(!open)}
       >
-        <View className="flex-1 flex-row flex-wrap items-center justify-between gap-x-2 gap-y-1">
-          <View className="max-w-full">
+        <Box className="flex-1 flex-row flex-wrap items-center justify-between gap-x-2 gap-y-1">
+          <Box className="max-w-full">
             <Text variant="strong">{dates.format(period.date)}</Text>
             <Text variant="muted">{isSkipped ? t('detail.skipped') : amountsText([period])}</Text>
-          </View>
+          </Box>
           {shares.length > 0 && !isSkipped && (
             <Badge
               className="self-center"
@@ -47,13 +47,13 @@ export function PeriodCard({ split, period, today, startsOpen }: Props) {
               label={t('detail.paidCount', { paid, count: shares.length })}
             />
           )}
-        </View>
+        </Box>
         <Icon name={open ? 'chevron-up' : 'chevron-down'} size={18} color="muted" />
       </Pressable>
       {open && (
-        <View className="border-t border-subtle">
+        <Box className="border-t border-subtle">
           <ShareRows split={split} period={period} />
-        </View>
+        </Box>
       )}
     </Card>
   )

@@ -2,11 +2,11 @@ import { billFields, rosterOf } from '@dueday/domain'
 import { totalsByCurrency } from '@dueday/money'
 import { router } from 'expo-router'
 import { useTranslation } from 'react-i18next'
-import { View } from 'react-native'
 import { CategoryIcon } from '@/entities/category'
 import { cycleText } from '@/entities/entry'
 import { amountsText, BigAmounts, ownerName } from '@/entities/split'
 import { Badge } from '@/shared/ui/badge'
+import { Box } from '@/shared/ui/primitives'
 import { Row } from '@/shared/ui/row'
 import type { Viewing } from '../model/people'
 
@@ -23,7 +23,7 @@ export function SplitHeader({ split, userId, balances, today }: Viewing) {
   const own = rosterOf(split).filter(({ person }) => person.userId === userId)
 
   return (
-    <View className="gap-3">
+    <Box className="gap-3">
       <Row
         testID="split-bill"
         chevron={isOwner}
@@ -55,6 +55,6 @@ export function SplitHeader({ split, userId, balances, today }: Viewing) {
           <Badge testID="split-even" tone="success" icon="checkmark" label={t('summary.even')} />
         </>
       )}
-    </View>
+    </Box>
   )
 }

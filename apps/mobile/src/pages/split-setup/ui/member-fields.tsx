@@ -3,11 +3,11 @@ import type { SplitMethod } from '@dueday/domain'
 import { useState } from 'react'
 import { useController, type Control } from 'react-hook-form'
 import { useTranslation } from 'react-i18next'
-import { View } from 'react-native'
 import { Avatar } from '@/entities/split'
 import { cn } from '@/shared/lib/cn'
 import { money } from '@/shared/lib/money'
 import { IconButton } from '@/shared/ui/icon-button'
+import { Box } from '@/shared/ui/primitives'
 import { Row } from '@/shared/ui/row'
 import { Text } from '@/shared/ui/text'
 import { TextField } from '@/shared/ui/text-field'
@@ -50,7 +50,7 @@ export function MemberFields(props: Props) {
       onPress={onRemove}
     />
   )
-  const removeSlot = <View className="-mx-2 w-11">{!isNew && removeButton}</View>
+  const removeSlot = <Box className="-mx-2 w-11">{!isNew && removeButton}</Box>
 
   function handleBlur() {
     setWasLeft(true)
@@ -58,7 +58,7 @@ export function MemberFields(props: Props) {
   }
 
   return (
-    <View
+    <Box
       className={cn(
         isNew && 'pt-3',
         isNew && share === null && 'pb-2.5',
@@ -97,7 +97,7 @@ export function MemberFields(props: Props) {
           />
         )
       ) : (
-        <View className="flex-row gap-3 py-3">
+        <Box className="flex-row gap-3 py-3">
           <WeightField
             key={method}
             {...{ control, index, method, currency, person, share }}
@@ -105,9 +105,9 @@ export function MemberFields(props: Props) {
             standing={standing}
             error={review?.weightError}
           />
-          <View className="pt-7">{removeSlot}</View>
-        </View>
+          <Box className="pt-7">{removeSlot}</Box>
+        </Box>
       )}
-    </View>
+    </Box>
   )
 }

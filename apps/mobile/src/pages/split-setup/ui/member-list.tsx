@@ -2,9 +2,9 @@ import { MAX_SPLIT_PEOPLE, parsePercent } from '@dueday/domain'
 import type { Money } from '@dueday/money'
 import { useFieldArray, type UseFormReturn } from 'react-hook-form'
 import { useTranslation } from 'react-i18next'
-import { View } from 'react-native'
 import { Button } from '@/shared/ui/button'
 import { Card } from '@/shared/ui/card'
+import { Box } from '@/shared/ui/primitives'
 import { Section } from '@/shared/ui/section'
 import { Text } from '@/shared/ui/text'
 import type { Review } from '../model/review'
@@ -74,7 +74,7 @@ export function MemberList({ form, review, price, standings }: Props) {
         <Text variant="muted">{t('problems.tooManyPeople', { max: MAX_SPLIT_PEOPLE })}</Text>
       )}
       {method !== 'equal' && (
-        <View className="flex-row flex-wrap justify-center">
+        <Box className="flex-row flex-wrap justify-center">
           <Button
             small
             testID="divide-evenly"
@@ -95,7 +95,7 @@ export function MemberList({ form, review, price, standings }: Props) {
               }
             />
           )}
-        </View>
+        </Box>
       )}
     </Section>
   )

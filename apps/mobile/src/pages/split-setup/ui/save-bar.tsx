@@ -1,11 +1,11 @@
 import type { Money } from '@dueday/money'
 import { useTranslation } from 'react-i18next'
-import { View } from 'react-native'
 import { useOnline } from '@/shared/api'
 import { money } from '@/shared/lib/money'
 import { Button } from '@/shared/ui/button'
 import { Notice } from '@/shared/ui/notice'
 import { OfflineHint } from '@/shared/ui/offline-hint'
+import { Box } from '@/shared/ui/primitives'
 import { Text } from '@/shared/ui/text'
 import type { Review } from '../model/review'
 import { percentText } from '../model/values'
@@ -36,7 +36,7 @@ export function SaveBar({
   return (
     <>
       {failure ? <Notice testID="form-error" tone="danger" message={failure} /> : null}
-      <View aria-live="polite" className="flex-row flex-wrap justify-between gap-x-3">
+      <Box aria-live="polite" className="flex-row flex-wrap justify-between gap-x-3">
         <Text
           testID="save-reason"
           variant="label"
@@ -50,7 +50,7 @@ export function SaveBar({
             {t(left > 0 ? 'setup.left' : 'setup.over', { amount })}
           </Text>
         )}
-      </View>
+      </Box>
       <OfflineHint />
       <Button
         testID="save-split"

@@ -15,7 +15,6 @@ import {
 import { useLocalSearchParams } from 'expo-router'
 import { useForm, useWatch } from 'react-hook-form'
 import { useTranslation } from 'react-i18next'
-import { View } from 'react-native'
 import { CategoryIcon } from '@/entities/category'
 import { cycleText, MissingExpense } from '@/entities/entry'
 import { useExpense } from '@/entities/expense'
@@ -24,6 +23,7 @@ import { amountsText, useSplitOfExpense } from '@/entities/split'
 import { useToday } from '@/shared/clock'
 import { dates } from '@/shared/lib/dates'
 import { Notice } from '@/shared/ui/notice'
+import { Box } from '@/shared/ui/primitives'
 import { Row } from '@/shared/ui/row'
 import { SegmentedControl } from '@/shared/ui/segmented-control'
 import { StackScreen } from '@/shared/ui/stack-screen'
@@ -85,7 +85,7 @@ function SplitForm({ expense, split }: { expense: Expense; split?: SplitView }) 
         />
       }
     >
-      <View className="gap-2">
+      <Box className="gap-2">
         <Row
           leading={<CategoryIcon category={bill.category} size={48} />}
           title={bill.name}
@@ -99,7 +99,7 @@ function SplitForm({ expense, split }: { expense: Expense; split?: SplitView }) 
           onChange={handleMethod}
         />
         <Text variant="muted">{t(`setup.methodHint.${values.method}`)}</Text>
-      </View>
+      </Box>
       <MemberList {...{ form, review, price }} standings={standingsIn(split, today)} />
       {removed.length > 0 && (
         <Notice
@@ -107,7 +107,7 @@ function SplitForm({ expense, split }: { expense: Expense; split?: SplitView }) 
           message={t('setup.removing', { people: removed.map(personName).join(', ') })}
         />
       )}
-      <View>
+      <Box>
         {running ? (
           <SwitchRow
             testID="include-running"
@@ -124,7 +124,7 @@ function SplitForm({ expense, split }: { expense: Expense; split?: SplitView }) 
             {t(isNew ? 'setup.from' : 'setup.fromUnpaid', { date: dates.format(from) })}
           </Text>
         ) : null}
-      </View>
+      </Box>
       {leaveSheet}
     </StackScreen>
   )

@@ -1,7 +1,7 @@
 import { decimalsOf } from '@dueday/money'
 import { useController, type Control } from 'react-hook-form'
 import { useTranslation } from 'react-i18next'
-import { View } from 'react-native'
+import { Box } from '@/shared/ui/primitives'
 import { Text } from '@/shared/ui/text'
 import { useIsCramped } from '@/shared/lib/use-is-cramped'
 import { TextField } from '@/shared/ui/text-field'
@@ -49,12 +49,12 @@ export function WeightField({
       value={field.value}
       hint={[!inside && share, standing].filter(Boolean).join(' · ')}
       trailing={
-        <View className="flex-row items-center gap-2 pr-3.5">
+        <Box className="flex-row items-center gap-2 pr-3.5">
           <Text className="text-muted">
             {[isPercent && '%', inside && '='].filter(Boolean).join(' ')}
           </Text>
           <Text variant="strong">{inside}</Text>
-        </View>
+        </Box>
       }
       onChange={field.onChange}
     />

@@ -2,9 +2,9 @@ import { personName } from '@dueday/domain'
 import { router } from 'expo-router'
 import { useState } from 'react'
 import { useTranslation } from 'react-i18next'
-import { View } from 'react-native'
 import { CategoryIcon } from '@/entities/category'
 import { Avatar, BalanceValue, type Dealing } from '@/entities/split'
+import { Box } from '@/shared/ui/primitives'
 import { Row } from '@/shared/ui/row'
 import { Sheet } from '@/shared/ui/sheet'
 import { Text } from '@/shared/ui/text'
@@ -38,7 +38,7 @@ export function DealingRow({ dealing: { person, amounts, splits } }: { dealing: 
         onPress={() => (only ? handleOpen(only.split.id) : setOpen(true))}
       />
       <Sheet testID="dealing-sheet" open={open} title={name} onClose={() => setOpen(false)}>
-        <View>
+        <Box>
           {splits.map(({ split, amounts: own }) => (
             <Row
               chevron
@@ -49,7 +49,7 @@ export function DealingRow({ dealing: { person, amounts, splits } }: { dealing: 
               onPress={() => handleOpen(split.id)}
             />
           ))}
-        </View>
+        </Box>
       </Sheet>
     </>
   )

@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next'
-import { View } from 'react-native'
 import { BigAmounts, type Overview } from '@/entities/split'
+import { Box } from '@/shared/ui/primitives'
 import { Text } from '@/shared/ui/text'
 
 export function Totals({ overview: { owedToUser, owedByUser } }: { overview: Overview }) {
@@ -13,9 +13,9 @@ export function Totals({ overview: { owedToUser, owedByUser } }: { overview: Ove
     )
   }
   return (
-    <View className="flex-row flex-wrap gap-x-8 gap-y-3">
+    <Box className="flex-row flex-wrap gap-x-8 gap-y-3">
       <BigAmounts testID="owed-to-you" label={t('summary.owedToYou')} amounts={owedToUser} />
       <BigAmounts testID="you-owe" label={t('summary.youOwe')} amounts={owedByUser} />
-    </View>
+    </Box>
   )
 }

@@ -2,7 +2,6 @@ import type { Subscription } from '@dueday/api'
 import { isLive } from '@dueday/domain'
 import { router } from 'expo-router'
 import { useTranslation } from 'react-i18next'
-import { View } from 'react-native'
 import { nextText, PlanHeader, StandingBadge } from '@/entities/own-subscription'
 import { CancelButton } from '@/features/cancel-subscription'
 import { now } from '@/shared/clock'
@@ -11,6 +10,7 @@ import { Card } from '@/shared/ui/card'
 import { Notice } from '@/shared/ui/notice'
 import { OfflineHint } from '@/shared/ui/offline-hint'
 import { OnlineButton } from '@/shared/ui/online-button'
+import { Box } from '@/shared/ui/primitives'
 import { Text } from '@/shared/ui/text'
 import { PastDueCards } from '@/widgets/past-due'
 import { OwnCharges } from './own-charges'
@@ -36,7 +36,7 @@ export function SubscriptionDetail({ subscription }: { subscription: Subscriptio
           {t('detail.since', { date: dates.instant(createdAt, 'medium') })}
         </Text>
       </Card>
-      <View className="gap-2">
+      <Box className="gap-2">
         {state !== 'past_due' && <OfflineHint />}
         {(state === 'active' || state === 'trialing') && (
           <OnlineButton
@@ -56,7 +56,7 @@ export function SubscriptionDetail({ subscription }: { subscription: Subscriptio
             action={() => router.push(`/subscribe/${planId}`)}
           />
         )}
-      </View>
+      </Box>
       <OwnCharges subscription={subscription} />
     </>
   )

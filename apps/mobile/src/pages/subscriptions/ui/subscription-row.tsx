@@ -1,10 +1,10 @@
 import type { Subscription } from '@dueday/api'
 import { router } from 'expo-router'
 import { useTranslation } from 'react-i18next'
-import { View } from 'react-native'
 import { nextText, StandingBadge } from '@/entities/own-subscription'
 import { now } from '@/shared/clock'
 import { money } from '@/shared/lib/money'
+import { Box } from '@/shared/ui/primitives'
 import { Row } from '@/shared/ui/row'
 import { Text } from '@/shared/ui/text'
 
@@ -17,13 +17,13 @@ export function SubscriptionRow({ subscription }: { subscription: Subscription }
       testID="subscription-row"
       title={planName}
       subtitle={
-        <View className="gap-0.5">
+        <Box className="gap-0.5">
           <Text variant="muted" numberOfLines={1}>
             {businessName}
           </Text>
           <Text variant="muted">{nextText(subscription, now())}</Text>
           {state !== 'active' && <StandingBadge subscription={subscription} />}
-        </View>
+        </Box>
       }
       value={
         <>

@@ -1,11 +1,11 @@
 import { isLive } from '@dueday/domain'
 import { useTranslation } from 'react-i18next'
-import { View } from 'react-native'
 import { compareText, StoreGate } from '@/entities/entry'
 import { CancelButton } from '@/features/cancel-subscription'
 import { syncNow, useRecords } from '@/shared/store'
 import { Card } from '@/shared/ui/card'
 import { EmptyState } from '@/shared/ui/empty-state'
+import { Box } from '@/shared/ui/primitives'
 import { Section } from '@/shared/ui/section'
 import { StackScreen } from '@/shared/ui/stack-screen'
 import { PastDueCards } from '@/widgets/past-due'
@@ -29,9 +29,9 @@ export function SubscriptionsScreen() {
               <Card rows key={one.id}>
                 <SubscriptionRow subscription={one} />
                 {isLive(one.state) && (
-                  <View className="border-t border-subtle pt-1.5">
+                  <Box className="border-t border-subtle pt-1.5">
                     <CancelButton inList subscription={one} />
-                  </View>
+                  </Box>
                 )}
               </Card>
             ))}

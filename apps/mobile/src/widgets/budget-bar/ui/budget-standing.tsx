@@ -1,9 +1,9 @@
 import { isOverLimit, limitUses, type Budget } from '@dueday/domain'
 import { useTranslation } from 'react-i18next'
-import { View } from 'react-native'
 import { useSpending } from '@/entities/budget'
 import { money } from '@/shared/lib/money'
 import { Icon } from '@/shared/ui/icon'
+import { Box } from '@/shared/ui/primitives'
 import { ProgressBar } from '@/shared/ui/progress-bar'
 import { Text } from '@/shared/ui/text'
 
@@ -18,17 +18,17 @@ export function BudgetStanding({ budget }: { budget: Budget }) {
 
   return (
     <>
-      <View className="flex-row items-center gap-2">
-        <View className="flex-1 flex-row flex-wrap items-baseline justify-between gap-x-3">
+      <Box className="flex-row items-center gap-2">
+        <Box className="flex-1 flex-row flex-wrap items-baseline justify-between gap-x-3">
           <Text variant="strong">{t('bar.title')}</Text>
           <Text testID="budget-status" variant="label" className={isOver ? 'text-danger' : ''}>
             {t(isOver ? 'bar.over' : 'bar.left', {
               amount: format(Math.abs(budget.totalLimitMinor - projectedMinor)),
             })}
           </Text>
-        </View>
+        </Box>
         <Icon name="chevron-forward" size={18} color="muted" />
-      </View>
+      </Box>
       <ProgressBar
         testID="budget-progress"
         label={t('bar.label')}

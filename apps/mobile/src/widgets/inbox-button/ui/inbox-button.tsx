@@ -1,9 +1,9 @@
 import { router } from 'expo-router'
 import { useTranslation } from 'react-i18next'
-import { View } from 'react-native'
 import { useUnreadCount } from '@/entities/notification'
 import { Icon } from '@/shared/ui/icon'
 import { Pressable } from '@/shared/ui/pressable'
+import { Box } from '@/shared/ui/primitives'
 import { Text } from '@/shared/ui/text'
 
 export function InboxButton() {
@@ -18,7 +18,7 @@ export function InboxButton() {
     >
       <Icon name="notifications-outline" />
       {count > 0 && (
-        <View
+        <Box
           testID="unread-count"
           className="absolute -right-1 -top-1 h-5 min-w-5 items-center justify-center rounded-full bg-primary px-1"
         >
@@ -29,7 +29,7 @@ export function InboxButton() {
           >
             {count > 99 ? '99+' : count}
           </Text>
-        </View>
+        </Box>
       )}
     </Pressable>
   )

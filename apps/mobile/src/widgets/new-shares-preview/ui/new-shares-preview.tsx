@@ -1,10 +1,10 @@
 import { billPrice, rosterOf } from '@dueday/domain'
 import type { Money } from '@dueday/money'
 import { useTranslation } from 'react-i18next'
-import { View } from 'react-native'
 import { nameFor, useSplitOfExpense } from '@/entities/split'
 import { money } from '@/shared/lib/money'
 import { Notice } from '@/shared/ui/notice'
+import { Box } from '@/shared/ui/primitives'
 import { Row } from '@/shared/ui/row'
 import { Text } from '@/shared/ui/text'
 
@@ -22,7 +22,7 @@ export function NewSharesPreview({ expenseId, ...price }: Money & { expenseId: s
       title={t('preview.title')}
       message={t('preview.hint')}
     >
-      <View>
+      <Box>
         {rosterOf(split, price).map(({ person, shareMinor }, index) => (
           <Row
             key={person.id}
@@ -37,7 +37,7 @@ export function NewSharesPreview({ expenseId, ...price }: Money & { expenseId: s
             value={money.format(shareMinor, price.currency)}
           />
         ))}
-      </View>
+      </Box>
     </Notice>
   )
 }

@@ -1,7 +1,6 @@
 import type { Subscription } from '@dueday/api'
 import { router } from 'expo-router'
 import { useTranslation } from 'react-i18next'
-import { View } from 'react-native'
 import { nextText, retryCharge } from '@/entities/own-subscription'
 import { now } from '@/shared/clock'
 import { dates } from '@/shared/lib/dates'
@@ -11,6 +10,7 @@ import { useStore } from '@/shared/store'
 import { Notice } from '@/shared/ui/notice'
 import { OfflineHint } from '@/shared/ui/offline-hint'
 import { OnlineButton } from '@/shared/ui/online-button'
+import { Box } from '@/shared/ui/primitives'
 import { Text } from '@/shared/ui/text'
 
 export function PastDueCard({ subscription }: { subscription: Subscription }) {
@@ -36,7 +36,7 @@ export function PastDueCard({ subscription }: { subscription: Subscription }) {
       title={t('pastDue.title', { amount, name })}
       message={`${t(`reason.${failureReason ?? 'card_declined'}`)}\n${nextText(subscription, now())}`}
     >
-      <View className="flex-row flex-wrap gap-2">
+      <Box className="flex-row flex-wrap gap-2">
         <OnlineButton
           small
           testID="update-card"
@@ -53,7 +53,7 @@ export function PastDueCard({ subscription }: { subscription: Subscription }) {
           disabled={chargePending || waitUntil !== null}
           action={handleRetry}
         />
-      </View>
+      </Box>
       {waitUntil && !chargePending ? (
         <Text className="text-sm">
           {t('pastDue.retryFrom', { date: dates.instant(waitUntil) })}

@@ -1,10 +1,10 @@
 import type { QueueEntry } from '@dueday/sync'
 import { useTranslation } from 'react-i18next'
-import { View } from 'react-native'
 import { showError } from '@/shared/lib/toasts'
 import { currentReplica, syncNow, useStore } from '@/shared/store'
 import { Button } from '@/shared/ui/button'
 import { Notice } from '@/shared/ui/notice'
+import { Box } from '@/shared/ui/primitives'
 import { Sheet } from '@/shared/ui/sheet'
 
 function RefusedEdit({ entry }: { entry: QueueEntry }) {
@@ -18,7 +18,7 @@ function RefusedEdit({ entry }: { entry: QueueEntry }) {
       title={t(`refused.${edit.kind}`, { name: subject })}
       message={[...reasons].join('\n')}
     >
-      <View className="flex-row flex-wrap justify-end gap-2">
+      <Box className="flex-row flex-wrap justify-end gap-2">
         <Button
           small
           testID="refused-discard"
@@ -32,7 +32,7 @@ function RefusedEdit({ entry }: { entry: QueueEntry }) {
           label={t('refused.retry')}
           onPress={() => currentReplica()?.retry(entry).then(syncNow, showError)}
         />
-      </View>
+      </Box>
     </Notice>
   )
 }

@@ -1,8 +1,8 @@
 import { useState } from 'react'
-import { View } from 'react-native'
 import { cn } from '@/shared/lib/cn'
 import { Icon, type IconName } from '@/shared/ui/icon'
 import { Pressable } from '@/shared/ui/pressable'
+import { Box } from '@/shared/ui/primitives'
 import { Spinner } from '@/shared/ui/spinner'
 import { Text } from '@/shared/ui/text'
 import { TONES, type Tone } from '@/shared/ui/tones'
@@ -27,9 +27,9 @@ export function StatusLine({ tone, icon, message, detail, action, testID }: Prop
   }
 
   return (
-    <View testID={testID} className={cn('min-h-11 flex-row items-center gap-2 pl-4 pr-1', ground)}>
+    <Box testID={testID} className={cn('min-h-11 flex-row items-center gap-2 pl-4 pr-1', ground)}>
       <Icon name={icon} size={18} color={color} />
-      <View aria-live="polite" className="flex-1 flex-row flex-wrap items-baseline gap-x-2 py-1">
+      <Box aria-live="polite" className="flex-1 flex-row flex-wrap items-baseline gap-x-2 py-1">
         <Text variant="strong" className="shrink text-sm">
           {message}
         </Text>
@@ -38,7 +38,7 @@ export function StatusLine({ tone, icon, message, detail, action, testID }: Prop
             {detail}
           </Text>
         ) : null}
-      </View>
+      </Box>
       {action ? (
         <Pressable
           testID={`${testID}-action`}
@@ -56,6 +56,6 @@ export function StatusLine({ tone, icon, message, detail, action, testID }: Prop
           )}
         </Pressable>
       ) : null}
-    </View>
+    </Box>
   )
 }

@@ -1,11 +1,11 @@
 import { useState } from 'react'
 import { useTranslation } from 'react-i18next'
-import { View } from 'react-native'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
 import { useUnsyncedCount } from '@/entities/session'
 import { useOnline } from '@/shared/api'
 import { showError } from '@/shared/lib/toasts'
 import { currentReplica, syncNow, useStore } from '@/shared/store'
+import { Box } from '@/shared/ui/primitives'
 import { useLasting } from '../model/use-lasting'
 import { RefusedEdits } from './refused-edits'
 import { StatusLine } from './status-line'
@@ -30,7 +30,7 @@ export function SyncStatus() {
   const waitingText = waiting > 0 ? t('waiting', { count: waiting }) : undefined
 
   return (
-    <View testID="sync-status" className="bg-page" style={{ paddingTop }}>
+    <Box testID="sync-status" className="bg-page" style={{ paddingTop }}>
       {stuck ? (
         <StatusLine
           testID={online ? 'sync-failing' : 'offline-banner'}
@@ -66,6 +66,6 @@ export function SyncStatus() {
         />
       ) : null}
       <RefusedEdits open={reviewing} onClose={() => setReviewing(false)} />
-    </View>
+    </Box>
   )
 }

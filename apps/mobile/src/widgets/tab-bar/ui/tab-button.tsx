@@ -1,20 +1,23 @@
+import { memo } from 'react'
 import { useTranslation } from 'react-i18next'
 import { cn } from '@/shared/lib/cn'
 import { Icon } from '@/shared/ui/icon'
+import type { TabBarProps } from '@/shared/ui/navigators'
 import { Pressable } from '@/shared/ui/pressable'
 import { Text } from '@/shared/ui/text'
 import type { Tab } from '../model/tabs'
 
-type Props = { tab: Tab; active: boolean; onPressIn: () => void; onPress: () => void }
+type Props = Pick<TabBarProps, 'onPrepare' | 'onSelect'> & { tab: Tab; active: boolean }
 
-export function TabButton({ tab, active, ...presses }: Props) {
+export const TabButton = memo(function TabButton({ tab, active, onPrepare, onSelect }: Props) {
   const { t } = useTranslation('common')
   return (
     <Pressable
       testID={`tab-${tab.label}`}
       aria-current={active ? 'page' : undefined}
       accessibilityState={{ selected: active }}
-      {...presses}
+      onPressIn={() => onPrepare(tab.route)}
+      onPress={() => onSelect(tab.route)}
       className={cn(
         'h-13 flex-1 items-center justify-center gap-0.5 rounded-[22px]',
         active && 'bg-tint',
@@ -31,4 +34,4 @@ export function TabButton({ tab, active, ...presses }: Props) {
       </Text>
     </Pressable>
   )
-}
+})
