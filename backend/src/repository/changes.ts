@@ -1,9 +1,30 @@
 import { sql } from 'kysely'
 import { insertMany } from './database/bulk'
 import type { Db } from './database/database'
+import { isPostgres } from './database/dialect'
+import { prepared } from './database/prepared'
 import type { ChangeRow } from './tables/expenses'
 
 export type Change = Omit<ChangeRow, 'counter'>
+
+const RAISE = sql`on conflict ("userId")
+  do update set counter = "changeCounters".counter + excluded.counter returning "userId", counter`
+const KEEP_LATEST = sql`on conflict ("userId", kind, "recordId")
+  do update set counter = excluded.counter`
+
+// Every save ends here, and its cost is mostly that of its trips to the database.
+const recordInOneTrip = prepared((db, rows: string) => {
+  const query = sql`
+    with given as (select * from json_populate_recordset(null::changes, ${rows})),
+    raised as (
+      insert into "changeCounters" ("userId", counter)
+      select "userId", count(*) from given group by "userId" order by "userId" ${RAISE}
+    )
+    insert into changes ("userId", kind, "recordId", counter)
+    select "userId", kind, "recordId", raised.counter - given.counter
+    from given join raised using ("userId") ${KEEP_LATEST}`
+  return { compile: () => query.compile(db) }
+})
 
 /**
  * Numbers the changes from their users' counters. A counter's row stays locked until the commit, so
@@ -11,24 +32,21 @@ export type Change = Omit<ChangeRow, 'counter'>
  * is a transaction's last write, and takes the locks in order, so it cannot deadlock.
  */
 export async function recordChanges(db: Db, changes: Change[]): Promise<void> {
+  if (changes.length === 0) return
   const counts = new Map<string, number>()
-  for (const { userId } of changes) counts.set(userId, (counts.get(userId) ?? 0) + 1)
-
-  const raised = await insertMany<'changeCounters', { userId: string; counter: number }>(
-    db,
-    'changeCounters',
-    [...counts.keys()].sort().map((userId) => ({ userId, counter: counts.get(userId) ?? 0 })),
-    sql`on conflict ("userId") do update set counter = "changeCounters".counter + excluded.counter
-        returning "userId", counter`,
-  )
-  const counters = new Map(raised.map(({ userId, counter }) => [userId, counter]))
-  const rows = changes.map(({ userId, kind, recordId }) => {
-    const left = (counts.get(userId) ?? 0) - 1
-    counts.set(userId, left)
-    return { userId, kind, recordId, counter: (counters.get(userId) ?? 0) - left }
+  // Until the counters are known, each row holds how far it stands behind its user's.
+  const rows = [...changes].reverse().map(({ userId, kind, recordId }) => {
+    const counter = counts.get(userId) ?? 0
+    counts.set(userId, counter + 1)
+    return { userId, kind, recordId, counter }
   })
-  const keepLatest = sql`on conflict ("userId", kind, "recordId") do update set counter = excluded.counter`
-  await insertMany(db, 'changes', rows, keepLatest)
+  if (isPostgres(db)) return void (await recordInOneTrip(db, JSON.stringify(rows)))
+
+  const raises = Array.from(counts, ([userId, counter]) => ({ userId, counter }))
+  const raised = await insertMany(db, 'changeCounters', raises, RAISE)
+  const counters = new Map(raised.map(({ userId, counter }) => [userId, counter]))
+  for (const row of rows) row.counter = (counters.get(row.userId) ?? 0) - row.counter
+  await insertMany(db, 'changes', rows, KEEP_LATEST)
 }
 
 export function listChanges(db: Db, userId: string, after: number, limit: number) {

@@ -75,9 +75,10 @@ export async function claimWoken(db: Db, now: number, limit: number) {
   }))
 }
 
-/** For an id that no expense has: whether one of the owner's had it, and how many they hold. */
+/** Whether any expense has the id, whether one of the owner's ever had, and how many they hold. */
 export const findVacancy = prepared((db, ownerId: string, id: string) =>
   db.selectNoFrom([
+    db.selectFrom('expenses').select('id').where('id', '=', id).as('taken'),
     db
       .selectFrom('changes')
       .select('counter')

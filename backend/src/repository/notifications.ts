@@ -1,6 +1,5 @@
 import type { Notification } from '@dueday/api'
-import { sql } from 'kysely'
-import { insertMany, updateMany } from './database/bulk'
+import { insertNew, updateMany } from './database/bulk'
 import type { Db } from './database/database'
 import { isOneOf } from './database/dialect'
 import type { NotificationRow } from './tables/alerts'
@@ -31,17 +30,12 @@ export function toNotification(row: NotificationRow): Notification {
 
 /** Returns the occasions that had not been alerted before. */
 export function insertOccasions(db: Db, occasions: Occasion[]) {
-  const ending = sql`on conflict do nothing returning "userId", key`
-  return insertMany<'alertedOccasions', Occasion>(db, 'alertedOccasions', occasions, ending)
+  return insertNew(db, 'alertedOccasions', occasions, ['userId', 'key'])
 }
 
 /** Returns the rows whose slot was still free that day. */
-export async function insertNotifications(db: Db, rows: NotificationRow[]) {
-  const ending = sql`on conflict ("userId", day, slot) do nothing returning id`
-  const inserted = new Set(
-    (await insertMany(db, 'notifications', rows, ending)).map(({ id }) => id),
-  )
-  return rows.filter(({ id }) => inserted.has(id))
+export function insertNotifications(db: Db, rows: NotificationRow[]) {
+  return insertNew(db, 'notifications', rows, ['id'])
 }
 
 type Slot = Pick<NotificationRow, 'userId' | 'day' | 'slot'>

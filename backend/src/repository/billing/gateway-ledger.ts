@@ -1,5 +1,4 @@
-import { sql } from 'kysely'
-import { insertMany } from '../database/bulk'
+import { insertNew } from '../database/bulk'
 import type { Db } from '../database/database'
 import { isOneOf } from '../database/dialect'
 import type { GatewayCardRow, GatewayChargeRow } from '../tables/billing'
@@ -21,16 +20,9 @@ export async function cancelCards(db: Db, subscriptionCodes: string[], now: numb
   await query.where(isOneOf(db, 'subscriptionCode', subscriptionCodes)).execute()
 }
 
-/** Returns the ids of those whose key was new. */
-export async function insertNewCharges(db: Db, charges: GatewayChargeRow[]): Promise<string[]> {
-  const onlyNew = sql`on conflict (key) do nothing returning id`
-  const added = await insertMany<'gatewayCharges', { id: string }>(
-    db,
-    'gatewayCharges',
-    charges,
-    onlyNew,
-  )
-  return added.map(({ id }) => id)
+/** Returns those whose key was new. */
+export function insertNewCharges(db: Db, charges: GatewayChargeRow[]) {
+  return insertNew(db, 'gatewayCharges', charges, ['id'])
 }
 
 export async function findCharges(db: Db, keys: string[]): Promise<GatewayChargeRow[]> {

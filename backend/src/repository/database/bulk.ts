@@ -17,6 +17,11 @@ const quoted = (names: string[]) => names.map((name) => `"${name}"`).join()
 // PostgreSQL is quickest with one statement for all rows, and SQLite with one for each.
 const fromJson = (table: string) => `json_populate_recordset(null::"${table}", $1) as given`
 
+const insertInto = (table: string, columns: string[]) =>
+  `${PLAN_ONCE}insert into "${table}" (${quoted(columns)})`
+
+const placeholders = (columns: string[]) => `values (${columns.map(() => '?')})`
+
 function valueLists(columns: string[], rows: readonly object[]) {
   return rows.map((row) => columns.map((column) => Reflect.get(row, column)))
 }
@@ -44,21 +49,38 @@ export async function insertMany<
   const columns = Object.keys(rows[0])
   const end = ending.compile(db).sql
   const insert = (source: string, given: unknown) =>
-    runWith<Returned>(
-      db,
-      `${PLAN_ONCE}insert into "${table}" (${quoted(columns)}) ${source} ${end}`,
-      given,
-    )
+    runWith<Returned>(db, `${insertInto(table, columns)} ${source} ${end}`, given)
   if (isPostgres(db)) {
     return insert(`select ${quoted(columns)} from ${fromJson(table)}`, JSON.stringify(rows))
   }
   const lists = valueLists(columns, rows)
   if (!/\breturning\b/i.test(end)) {
-    return insert(`values (${columns.map(() => '?')})`, new EachOf(lists))
+    return insert(placeholders(columns), new EachOf(lists))
   }
   // Each run of a statement with `returning` sets up a temporary table, which costs ten inserts.
   const values = columns.map((_, index) => `value->>${index}`)
   return insert(`select ${values} from json_each(?) where true`, JSON.stringify(lists))
+}
+
+/** Inserts the rows that no unique index refuses, and returns them. `identity` tells rows apart. */
+export async function insertNew<Table extends keyof Tables, Row extends Insertable<Tables[Table]>>(
+  db: Db,
+  table: Table,
+  rows: readonly Row[],
+  identity: (keyof Row & string)[],
+): Promise<Row[]> {
+  if (!rows[0]) return []
+  if (isPostgres(db)) {
+    const ending = sql.raw(`on conflict do nothing returning ${quoted(identity)}`)
+    const nameOf = (row: Row) => identity.map((column) => row[column]).join()
+    const added = new Set((await insertMany<Table, Row>(db, table, rows, ending)).map(nameOf))
+    return rows.filter((row) => added.delete(nameOf(row)))
+  }
+  const columns = Object.keys(rows[0])
+  const each = new EachOf(valueLists(columns, rows))
+  const text = `${insertInto(table, columns)} ${placeholders(columns)} on conflict do nothing`
+  await runWith(db, text, each)
+  return rows.filter((_, index) => each.changes[index])
 }
 
 /** Sets the other columns of each row, found by its `id`. */

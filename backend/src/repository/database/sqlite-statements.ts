@@ -5,6 +5,9 @@ const MAX_CACHED_STATEMENTS = 500
 
 /** As a statement's only parameter, runs it once for each list of values. */
 export class EachOf {
+  /** How many rows each run changed. */
+  changes: number[] = []
+
   constructor(readonly lists: unknown[][]) {}
 }
 
@@ -35,9 +38,9 @@ function writing(statement: BetterSqlite3.Statement): SqliteStatement {
   return {
     reader: false,
     run(parameters) {
-      let changes = 0
-      for (const list of listsIn(parameters)) changes += statement.run(list).changes
-      return { changes, lastInsertRowid: 0 }
+      const changes = listsIn(parameters).map((list) => statement.run(list).changes)
+      if (parameters[0] instanceof EachOf) parameters[0].changes = changes
+      return { changes: changes.reduce((sum, count) => sum + count, 0), lastInsertRowid: 0 }
     },
     all: () => [],
     iterate: () => [].values(),

@@ -14,6 +14,8 @@ import type { Work } from '../work'
 import { pushDelivery } from './deliveries'
 import { isRestated, restateAlerts } from './restate'
 
+const OPEN_APP = texts.t('mail:openApp')
+
 export interface RaisedAlert {
   userId: string
   alert: Alert
@@ -78,7 +80,7 @@ function pagePath(topic: AlertTopic, refId: string): string {
 function mailAlert(work: Work, { user, alert }: Shared): void {
   const { title, body } = describeAlert(texts, alert, LOCALE)
   const link = `${work.context.publicUrl}/app/${pagePath(alert.topic, alert.refId)}`
-  work.mail({ to: user.email, subject: title, text: texts.t('mail:alert', { body, link }) })
+  work.mail({ to: user.email, subject: title, text: `${body}\n\n${OPEN_APP} ${link}` })
 }
 
 /** Writes a transaction's alerts to the inbox, and returns their pushes for the outbox. */

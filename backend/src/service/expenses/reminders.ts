@@ -24,8 +24,10 @@ export function remindBatch(context: Context): Promise<number> {
         work.alert(ownerId, alert)
       }
       const outlook = outlookAt(work.now, expense, owner, remindFrom, until)
-      // A date that paid itself counts towards the budget.
-      if (outlook.nextDueDate !== before.nextDueDate || expense.terms.autoPay.at(-1)?.value) {
+      const { nextDueDate } = outlook
+      // A date that paid itself counts towards the budget, also behind one that stays overdue.
+      const mayHavePaid = expense.terms.autoPay.at(-1)?.value && (nextDueDate ?? today) < today
+      if (nextDueDate !== before.nextDueDate || mayHavePaid) {
         work.changed(ownerId, 'expense', expense.id)
       }
       return { id: expense.id, ...outlook }

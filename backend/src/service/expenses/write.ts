@@ -42,11 +42,13 @@ export async function writeExpense(
   { editedAt = work.now, locked }: { editedAt?: number; locked?: StoredExpense } = {},
 ): Promise<StoredExpense | null> {
   const { db, now, context } = work
-  const before = locked ?? (await lockExpense(db, id))
+  // A new expense's id is nearly always free, so there is no row to ask for.
+  let vacancy = edit.kind === 'create' ? await findVacancy(db, owner.id, id) : undefined
+  const before = vacancy?.taken === null ? undefined : (locked ?? (await lockExpense(db, id)))
   if (before && before.ownerId !== owner.id) throw notFound('expense')
   if (before && edit.kind === 'create') return before
   if (!before) {
-    const vacancy = await findVacancy(db, owner.id, id)
+    vacancy ??= await findVacancy(db, owner.id, id)
     if (vacancy?.tombstone) return null
     if (edit.kind !== 'create') throw notFound('expense')
     if (Number(vacancy?.held) >= MAX_EXPENSES) {

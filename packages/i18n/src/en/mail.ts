@@ -3,5 +3,5 @@ export const mail = {
     subject: 'Your Dueday code',
     text: 'Your Dueday code is {{code}}.\n\nIt works once, for {{minutes}} minutes. If you did not ask for it, ignore this mail.',
   },
-  alert: '{{body}}\n\nOpen Dueday: {{link}}',
+  openApp: 'Open Dueday:',
 }
