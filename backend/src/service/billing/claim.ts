@@ -9,6 +9,10 @@ import { startAttempt, type Errand } from './attempts'
 import type { BillingChanges } from './changes'
 import { sendDueReminders } from './reminders'
 
+// A retry has a reminder too, and shares no index page with its neighbours. A full batch of them
+// would keep requests waiting several times as long as one of renewals.
+const ROOM_FOR_A_RETRY = 3
+
 function dueErrand(
   changes: BillingChanges,
   record: SubscriptionRecord,
@@ -34,12 +38,16 @@ function dueErrand(
 /** Takes up to `limit` subscriptions that have work due and that no other worker holds. */
 export async function claimDue(changes: BillingChanges, limit: number) {
   const { db, now } = changes.work
-  const records = await lockDueSubscriptions(db, now, limit)
+  const due = await lockDueSubscriptions(db, now, limit)
+  let room = limit
+  const records = due.filter(
+    ({ state }) => (room -= state === 'past_due' ? ROOM_FOR_A_RETRY : 1) >= 0,
+  )
   const pendingIds = records.flatMap(({ pendingAttemptId }) => pendingAttemptId ?? [])
   const pending = new Map((await findAttempts(db, pendingIds)).map((a) => [a.subscriptionId, a]))
   const errands = records.flatMap(
     // Reminders come first, so that even after downtime no retry starts without its own.
     (record) => dueErrand(changes, sendDueReminders(changes, record), pending.get(record.id)) ?? [],
   )
-  return { claimed: records.length, errands }
+  return { found: due.length, errands }
 }

@@ -71,19 +71,19 @@ function createCollector(context: Context) {
 
     isBusy: () => inHand.size > 0,
 
-    /** Claims a batch if there is room for one. Returns how much work is claimed or in hand. */
+    /** Claims a batch if there is room for one. Returns how much work is due or in hand. */
     async sweep(): Promise<number> {
       const earlier = inHand.size
       if (earlier + claimSize > capacity) {
         await waitUntilInHand(capacity - claimSize)
         return earlier
       }
-      const { claimed, errands } = await withChanges(context, (changes) =>
+      const { found, errands } = await withChanges(context, (changes) =>
         claimDue(changes, claimSize),
       )
       errands.forEach(start)
-      if (claimed < claimSize) await waitUntilInHand(0)
-      return earlier + claimed
+      if (found < claimSize) await waitUntilInHand(0)
+      return earlier + found
     },
 
     async finish(): Promise<void> {
