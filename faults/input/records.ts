@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto'
 import type { SplitSummary, SyncResponse } from '@dueday/api'
+import { FIRST_DATE } from '@dueday/dates'
 import { billFields } from '@dueday/sync/testing'
 import { DECLINING_CARD } from '../../backend/src/gateways/billing/test-card'
 import {
@@ -15,7 +16,7 @@ import type { Installation } from '../support/installation'
 import type { Route } from './contract'
 import { DUE_DATE, fieldsOf, type Known } from './requests'
 
-const INVITATION_ROUTES = /\/(?:invitation|accept|decline)$/
+const INVITATION_ROUTES = /\/(?:invitation|accept|decline|leave)$/
 
 const addBill = ({ call }: Account, mark: string) =>
   call('POST', '/expenses', billFields({ name: mark, note: mark, startDate: DUE_DATE }))
@@ -30,6 +31,9 @@ async function addSplit(owner: Account, mark: string, email: string) {
   const split = await owner.call<SplitSummary>('POST', '/splits', request)
   return { ...request, id: split.id, token: split.members.at(-1)?.inviteUrl?.split('token=')[1] }
 }
+
+const accept = ({ call }: Account, { id, token }: Awaited<ReturnType<typeof addSplit>>) =>
+  call('POST', `/splits/${id}/accept`, { token })
 
 const createsBill = ({ schema }: Route) =>
   fieldsOf(schema).some((field) => field.schema.const === 'create')
@@ -98,7 +102,20 @@ export async function furnishAccount(site: Installation, host: Account, mark: st
       values[name] ?? (part === 'path' && /id$/i.test(name) ? ownId : undefined)
   }
 
-  return { owner, knownFor, ids: [...new Set(Object.values(ids))] }
+  /** Only a member can leave, and only one who is late can be nudged. */
+  async function prepareFor({ path }: Route) {
+    if (path.endsWith('/leave')) await accept(owner, invitation)
+    if (!path.endsWith('/nudge')) return
+    await accept(await account(site, friendEmail, 'signup'), split)
+    await call('PATCH', `/expenses/${expenseId}`, { startDate: FIRST_DATE, correction: true })
+    await call('PUT', `/splits/${split.id}`, {
+      method: 'equal',
+      members,
+      includeRunningPeriod: true,
+    })
+  }
+
+  return { owner, knownFor, prepareFor, ids: [...new Set(Object.values(ids))] }
 }
 
 /** The account's records, as its phone and its lists would show them. */

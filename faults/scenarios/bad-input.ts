@@ -50,11 +50,15 @@ async function sendBadInput(run: Run) {
 
   /** Where tries use a record up, the full form makes new ones, so that later tries get as far. */
   async function tryBadValues(route: Route) {
+    await caller.prepareFor(route)
     const works = (await send(route)).status < 300 && !run.short
     const worksOnce = works && (await send(route)).status >= 300
     let isUsedUp = worksOnce
     for (const changes of changesFor(route, validFor(route), run)) {
-      if (isUsedUp) caller = await furnishAccount(site, host, 'caller')
+      if (isUsedUp) {
+        caller = await furnishAccount(site, host, 'caller')
+        await caller.prepareFor(route)
+      }
       const { status } = await send(route, changes)
       isUsedUp = worksOnce ? status < 300 : works && status === 409
     }
