@@ -182,3 +182,22 @@ describe('a trial', () => {
     expect(await user.list('/expenses')).toMatchObject([{ status: 'active' }])
   })
 })
+
+it('sends a bill that pays itself to the phones when a date is paid, and not with a reminder', async () => {
+  const { server, user, path } = await withBill({ autoPay: true })
+  let cursor = 0
+  async function syncedBy(to) {
+    await server.moveClock(to)
+    const answer = await user.post('/sync', { cursor, sentAt: 0, edits: [] })
+    cursor = answer.cursor
+    return Object.keys(answer.changes)
+  }
+  await syncedBy('2027-01-07T00:00:00Z')
+  expect(await syncedBy('2027-01-29T00:00:00Z')).toEqual(['notification'])
+  expect(await syncedBy('2027-02-02T00:00:00Z')).toEqual(['expense'])
+
+  // February's date then pays itself behind one that stays overdue.
+  await user.put(`${path}/payments/2027-01-31`, { state: 'due' })
+  await syncedBy('2027-02-27T00:00:00Z')
+  expect(await syncedBy('2027-03-02T00:00:00Z')).toEqual(['expense'])
+})
