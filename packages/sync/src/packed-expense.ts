@@ -107,5 +107,6 @@ export function unpackExpense(packed: PackedExpense): Expense {
     if (entry[5] !== undefined) mark.since = entry[5]
     marks[dateOf(day)] = mark
   }
-  return { ...plain, stamps, terms, marks } as Expense
+  // Spread last, since V8 is slow to add fields to a copy.
+  return { stamps, terms, marks, ...plain } as Expense
 }
