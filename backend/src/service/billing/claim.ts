@@ -10,7 +10,7 @@ import type { BillingChanges } from './changes'
 import { sendDueReminders } from './reminders'
 
 // A retry has a reminder too, and shares no index page with its neighbours. A full batch of them
-// would keep requests waiting several times as long as one of renewals.
+// would keep requests waiting nearly twice as long as one of renewals.
 const ROOM_FOR_A_RETRY = 3
 
 function dueErrand(
