@@ -13,8 +13,8 @@ const KEEP_LATEST = sql`on conflict ("userId", kind, "recordId")
   do update set counter = excluded.counter`
 
 // Every save ends here, and its cost is mostly that of its trips to the database.
-const recordInOneTrip = prepared((db, rows: string) => {
-  const query = sql`
+const recordInOneTrip = prepared(
+  (_db, rows: string) => sql`
     with given as (select * from json_populate_recordset(null::changes, ${rows})),
     raised as (
       insert into "changeCounters" ("userId", counter)
@@ -22,9 +22,8 @@ const recordInOneTrip = prepared((db, rows: string) => {
     )
     insert into changes ("userId", kind, "recordId", counter)
     select "userId", kind, "recordId", raised.counter - given.counter
-    from given join raised using ("userId") ${KEEP_LATEST}`
-  return { compile: () => query.compile(db) }
-})
+    from given join raised using ("userId") ${KEEP_LATEST}`,
+)
 
 /**
  * Numbers the changes from their users' counters. A counter's row stays locked until the commit, so

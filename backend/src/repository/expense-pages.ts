@@ -34,13 +34,12 @@ function jsonOfPage(db: Db) {
 
 const selectPage = prepared((db, ownerId: string, afterId: string, limit: string) => {
   const { columns, items } = jsonOfPage(db)
-  const query = sql<{ items: string | Buffer; lastId: string | null; count: number }>`
+  return sql<{ items: string | Buffer; lastId: string | null; count: number }>`
     select ${sql.raw(items)} as items, max(id) as "lastId", count(*) as count
     from (
       select ${sql.raw(columns.join())} from expenses
       where "ownerId" = ${ownerId} and id > ${afterId} order by id limit ${limit}
     ) as page`
-  return { compile: () => query.compile(db) }
 })
 
 const selectFollowing = prepared((db, ownerId: string, afterId: string) =>

@@ -1,4 +1,4 @@
-import type { Compilable, CompiledQuery } from 'kysely'
+import type { CompiledQuery } from 'kysely'
 import type { Db } from './database'
 
 /** Begins a statement that PostgreSQL should plan once for each connection. */
@@ -11,13 +11,13 @@ const placeholder = (index: number) => `\0${index}`
  * may use its arguments only as values, and the best plan must not depend on them.
  */
 export function prepared<Args extends string[], Row>(
-  build: (db: Db, ...args: Args) => Compilable<Row>,
+  build: (db: Db, ...args: Args) => { compile(db: Db): CompiledQuery<Row> },
 ) {
   const byDialect = new WeakMap<object, { query: CompiledQuery<Row>; slots: number[] }>()
 
   function compile(db: Db, args: Args) {
     const placeholders = args.map((_, index) => placeholder(index))
-    const query = build(db, ...(placeholders as Args)).compile()
+    const query = build(db, ...(placeholders as Args)).compile(db)
     const slots = query.parameters.map((value) => placeholders.indexOf(String(value)))
     return { query: { ...query, sql: PLAN_ONCE + query.sql }, slots }
   }
