@@ -1,9 +1,8 @@
-import { readFileSync } from 'node:fs'
+import { attachAsset } from '../attachments'
 import { DECLINING_CARD, openStudio, subscribe } from '../billing'
 import type { Account, Standin } from '../standin'
 
 export const LONG_NAME = 'Electricity, water and heating for the flat on the 4th floor'
-const PICTURE = new URL('../../../apps/mobile/assets/logo.png', import.meta.url)
 
 async function idOf(account: Account, path: string, field: string, value: unknown) {
   const { items } = await account.call('GET', path)
@@ -29,12 +28,9 @@ export async function prepareRecords(standin: Standin) {
     archivedPlan: await plan('Founding member'),
   }
 
-  const form = new FormData()
-  form.append('file', new Blob([readFileSync(PICTURE)]), 'Meter reading.png')
-  const upload = await household.call('POST', `/attachments?expenseId=${found.sharedBill}`, form)
   const ids = {
     ...found,
-    attachment: upload.id as string,
+    attachment: await attachAsset(household, found.sharedBill, 'logo.png', 'Meter reading.png'),
     declinedSubscription: await subscribe(household, await plan('Saturday class'), DECLINING_CARD),
   }
 
